@@ -1,0 +1,45 @@
+const ES_MODULES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@gorhom',
+  'standard-navigation',
+  'solarlunar',
+].join('|');
+
+const common = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/', '<rootDir>/e2e/'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/server/'],
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES}))`],
+};
+
+const phone = (platform) => ({
+  ...common,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['<rootDir>/{app,modules,components,hooks,stores,services}/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+});
+
+// The examples in the tests are in New York; scripts/test.mjs repeats the rules in other zones.
+process.env.TZ = process.env.TEST_ZONE ?? 'America/New_York';
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    {
+      ...common,
+      displayName: 'rules',
+      testEnvironment: 'node',
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
+      testMatch: ['<rootDir>/{domain,constants,locales,plugins}/**/*.test.ts'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
