@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import { LIMITS } from '@/constants/limits';
+import { localDay, localTime } from '@/domain/dates';
+
+import { count, day, id, text, time, timestamp } from './fields';
+
+export const FOCUS_MODES = ['pomodoro', 'countdown', 'countup'] as const;
+export type FocusMode = (typeof FOCUS_MODES)[number];
+
+const minutes = z.int().min(1).max(480);
+
+/** The choices of the focus set-up screen. */
+export const focusSetupSchema = z.object({
+  mode: z.enum(FOCUS_MODES).default('pomodoro'),
+  workMinutes: minutes.default(25),
+  shortRestMinutes: minutes.default(5),
+  longRestMinutes: minutes.default(15),
+  rounds: z.int().min(1).max(12).default(4),
+  countdownMinutes: minutes.default(25),
+  autoStartRounds: z.boolean().default(false),
+  companion: z.string().default(''),
+});
+export type FocusSetup = z.infer<typeof focusSetupSchema>;
+
+export const focusSessionSchema = z
+  .object({
+    id,
+    planId: id.nullable(),
+    mode: z.enum(FOCUS_MODES),
+    startedAt: timestamp,
+    endedAt: timestamp.nullable(),
+    focusSeconds: count,
+    breakSeconds: count,
+    breakCount: count,
+    rounds: count,
+    reflection: text(LIMITS.reflection),
+    rating: z.int().min(1).max(5).nullable(),
+    status: z.enum(['running', 'paused', 'finished', 'abandoned']),
+    occurrenceDate: day.nullable().default(null),
+    /** Kept so that history still names a plan that was renamed or deleted. */
+    planTitle: z.string().nullable().default(null),
+    /** The wall clock when the session began, which no later journey changes. */
+    localDate: day.optional(),
+    localTime: time.optional(),
+  })
+  .transform((session) => ({
+    ...session,
+    localDate: session.localDate ?? localDay(Date.parse(session.startedAt)),
+    localTime: session.localTime ?? localTime(Date.parse(session.startedAt)),
+  }));
+export type FocusSession = z.infer<typeof focusSessionSchema>;
+
+/** The running session. There is at most one. */
+export const timerSchema = z.object({ id });
+export type Timer = z.infer<typeof timerSchema>;

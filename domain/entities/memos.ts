@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { LIMITS } from '@/constants/limits';
+
+import { id, requiredText, timestamp } from './fields';
+
+const memoFields = z.object({
+  id,
+  categoryId: id.nullable(),
+  /** Names of files in the photo folder, never absolute addresses. */
+  photoUris: z.array(z.string()),
+  paperId: z.string(),
+  softness: z.number().min(0).max(100),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+  deletedAt: timestamp.nullable().default(null),
+});
+
+export const richTextSchema = z.looseObject({ type: z.literal('doc') });
+export type RichText = z.infer<typeof richTextSchema>;
+
+/** A whole memo, as a backup holds it. */
+export const memoSchema = memoFields.extend({ richText: richTextSchema });
+export type Memo = z.infer<typeof memoSchema>;
+
+/** What lists need of a memo. Its rich text is stored apart, as the document `documentId`. */
+export const memoHeadSchema = memoFields.extend({ title: z.string(), excerpt: z.string(), documentId: id });
+export type MemoHead = z.infer<typeof memoHeadSchema>;
+
+export const categorySchema = z.object({ id, name: requiredText(LIMITS.categoryName) });
+export type Category = z.infer<typeof categorySchema>;

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { timestamp, weekday } from './fields';
+import { focusSetupSchema } from './focus';
+
+/** Null means "as the device has it". Styles and sounds are open strings: an unknown one shows as the free one. */
+export const settingsSchema = z.object({
+  id: z.literal('settings').catch('settings'),
+  language: z.string().nullable().default(null),
+  region: z.string().nullable().default(null),
+  weekStart: weekday.nullable().default(null),
+  theme: z.enum(['system', 'dark', 'light']).default('system'),
+  guideDone: z.boolean().default(false),
+  trialStartAt: timestamp.nullable().default(null),
+  /** Whether a lock covers the memos. The lock itself stays on its device. */
+  memosLocked: z.boolean().default(false),
+  planView: z.enum(['quadrants', 'timeline']).default('quadrants'),
+  memoView: z.enum(['date', 'category']).default('date'),
+  focus: focusSetupSchema.prefault({}),
+  clockStyle: z.string().default(''),
+  widgetStyle: z.string().default(''),
+  soundId: z.string().default('silence'),
+  volume: z.number().min(0).max(1).default(0.7),
+});
+export type Settings = z.infer<typeof settingsSchema>;
