@@ -1,0 +1,43 @@
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import type { ArchiveFiles } from '../backups/archiveFiles.ts';
+import type { VersionStore } from '../backups/versionStore.ts';
+import type { AccountStore } from './accountStore.ts';
+import { verifyIdentity } from './identity.ts';
+import { providerNameSchema, requireProvider, type Providers } from './providers.ts';
+
+interface Options {
+  providers: Providers;
+  accounts: AccountStore;
+  versions: VersionStore;
+  files: ArchiveFiles;
+}
+
+const sessionSchema = z.object({
+  provider: providerNameSchema,
+  idToken: z.string().min(1),
+  nonce: z.string().min(1),
+});
+
+export async function sessionRoutes(app: FastifyInstance, options: Options): Promise<void> {
+  const { providers, accounts, versions, files } = options;
+
+  app.post('/auth/session', async (request, reply) => {
+    const { provider, idToken, nonce } = sessionSchema.parse(request.body);
+    const identity = await verifyIdentity(requireProvider(providers, provider), idToken, nonce);
+    return reply.code(201).send(accounts.openSession(provider, identity));
+  });
+
+  app.delete('/auth/session', async (request, reply) => {
+    accounts.closeSession(accounts.authenticate(request.headers.authorization));
+    return reply.code(204).send();
+  });
+
+  app.delete('/account', async (request, reply) => {
+    const { accountId } = accounts.authenticate(request.headers.authorization);
+    const ids = versions.list(accountId).map((version) => version.id);
+    accounts.remove(accountId);
+    await files.remove(ids);
+    return reply.code(204).send();
+  });
+}
