@@ -1,0 +1,85 @@
+import type { Priority, Repeat } from '@/domain/entities/plans';
+
+export type Kind = 'date' | 'time' | 'repeat' | 'priority' | 'reminder';
+
+/** An empty `byWeekday` means the first date's weekday. */
+export type TypedRepeat = Pick<Repeat, 'freq' | 'interval' | 'byWeekday' | 'until'>;
+
+export interface TypedFields {
+  date?: string;
+  startTime?: string;
+  endTime?: string;
+  repeat?: TypedRepeat;
+  priority?: Priority;
+  reminders?: number[];
+}
+
+/** No two items fill the same field. With no typed date, the repeat or else the time carries the first date. */
+export interface Found {
+  kind: Kind;
+  words: string;
+  fields: TypedFields;
+}
+
+export interface ReadOptions {
+  now: number;
+  language: string;
+  /** Whether 3/4 is the 3rd of April. */
+  dayFirst: boolean;
+  weekStart: number;
+  keptAsText: readonly Kind[];
+}
+
+export interface ReadResult {
+  title: string;
+  found: Found[];
+}
+
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export type HalfDay = 'am' | 'pm';
+
+export interface DateValue {
+  date: string;
+  /** A bare weekday, which means next week's once today's time has passed. */
+  floating?: boolean;
+  /** From "tonight" and the like, whose small hours fall on the next date. */
+  night?: boolean;
+  /** From "tomorrow evening" and the like. */
+  half?: HalfDay;
+}
+
+export interface TimeValue {
+  /** Minutes after midnight; 1440 is the midnight that ends the day. */
+  start: number;
+  end?: number;
+  /** Neither am nor pm was given, so `start` and `end` are readings of a 12-hour dial. */
+  open?: boolean;
+  /** Set by a time counted from now. */
+  date?: string;
+}
+
+export interface RepeatValue extends TypedRepeat {
+  dayOfMonth?: number;
+  /** From "for 6 weeks": the series' length, counted from its first date. */
+  lasts?: { days: number; months: number };
+  half?: HalfDay;
+}
+
+export interface Phrase<Value> {
+  spans: Span[];
+  value: Value;
+}
+
+/** What a language's reader saw, before the phrases are weighed against each other. */
+export interface Phrases {
+  date?: Phrase<DateValue>;
+  time?: Phrase<TimeValue>;
+  repeat?: Phrase<RepeatValue>;
+  reminder?: Phrase<number[]>;
+  /** What the rest of the title suggests: "dinner", "wake up". */
+  half?: HalfDay;
+}
