@@ -29,18 +29,19 @@ export function nextOnDial(start: number, reading: number): number {
 
 /**
  * Chooses am or pm where the text did not. `passed` is the time now when the plan is free to fall later
- * today, and 0 otherwise. A start past `MIDNIGHT` is in the small hours of the next day.
+ * today, and 0 otherwise.
  */
 export function closeTime(time: TimeValue, half: HalfDay | undefined, passed: number): TimeValue {
   if (!time.open) return time;
   const morning = time.start % NOON;
   let start = morning + NOON;
   if (half === 'am') start = time.start;
+  else if (half === 'night' && morning < SMALL_HOURS_END) start = morning || MIDNIGHT;
   else if (!half && morning >= EARLIEST_MORNING && (morning >= passed || start < passed)) start = morning;
   return { start, end: time.end === undefined ? undefined : nextOnDial(start, time.end) };
 }
 
-/** "Tonight at 1am" and "Friday night at 12" are after the named day has ended. */
-export function isAfterTheNight({ start, open }: TimeValue): boolean {
-  return open ? start >= NOON : start < SMALL_HOURS_END;
+/** "Tonight at 1am" is after the named day has ended. */
+export function inSmallHours({ start }: TimeValue): boolean {
+  return start < SMALL_HOURS_END;
 }

@@ -1,7 +1,7 @@
 import { addDays, addMonths, localDay, minutesOf, localTime, timeOf } from '@/domain/dates';
 
 import { firstOnDayOfMonth, firstOnWeekdays } from './calendar';
-import { closeTime, isAfterTheNight, MIDNIGHT } from './clock';
+import { closeTime, inSmallHours, MIDNIGHT } from './clock';
 import type { Phrases, RepeatValue, TimeValue, TypedFields, TypedRepeat } from './types';
 
 function firstOccurrence(from: string, repeat: RepeatValue | undefined): string {
@@ -28,11 +28,8 @@ export function settle({ date, time, repeat, half }: Phrases, now: number): Type
   let first = date?.value.date ?? time?.value.date ?? today;
 
   const fixedToday = first === today && !repeat && !date?.value.floating;
-  let clock = time && closeTime(time.value, half, fixedToday ? clockNow : 0);
-  if (time && clock && date?.value.night && isAfterTheNight(time.value)) {
-    first = addDays(first, 1);
-    clock = closeTime({ ...time.value, start: time.value.start % (MIDNIGHT / 2) }, 'am', 0);
-  }
+  const clock = time && closeTime(time.value, half, fixedToday ? clockNow : 0);
+  if (clock && date?.value.half === 'night' && inSmallHours(clock)) first = addDays(first, 1);
   if (first === today && clock && clock.start < clockNow) {
     if (!date) first = addDays(today, 1);
     else if (date.value.floating) first = addDays(today, 7);

@@ -40,14 +40,14 @@ export interface Span {
   end: number;
 }
 
-export type HalfDay = 'am' | 'pm';
+/** Night runs on past midnight. */
+export type HalfDay = 'am' | 'pm' | 'night';
 
 export interface DateValue {
   date: string;
   /** A bare weekday, which means next week's once today's time has passed. */
   floating?: boolean;
-  /** From "tonight" and the like, whose small hours fall on the next date. */
-  night?: boolean;
+
   /** From "tomorrow evening" and the like. */
   half?: HalfDay;
 }

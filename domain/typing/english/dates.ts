@@ -30,7 +30,7 @@ const NOT_ONE_DAY = wholeWords(
 );
 
 const afterName = endingIn(
-  'black|cyber|good|taco|ash|palm|easter|ruby|super|fat|shrove|casual|freaky|usa|psychology|watch|never dies',
+  'black|blue|manic|holy|cyber|good|taco|ash|palm|easter|ruby|super|fat|shrove|casual|freaky|usa|psychology|watch|never dies',
 );
 const afterPersonVerb = endingIn(
   'call|email|text|meet|with|ask|tell|see|visit|and|some|mr\\.?|mrs\\.?|ms\\.?|dr\\.?|prof\\.?',
@@ -46,6 +46,9 @@ const ARRANGING =
   /\b(?:book|reserve|order|buy|cancel|schedule|reschedule|rsvp|tickets?|reservations?|forecast|weather)\b/i;
 /** "Learn Python in 30 days" is a length of time. */
 const CHALLENGE = /\b(?:learn|master|lose|world|couch)\b/i;
+
+/** A time straight after a day that was passed over belongs to that day. */
+const CLOCK_NEXT = /^ (?:at )?\d/;
 
 function trustsWeekday({ groups: [lead, day = '', part], words, before, after }: Hit): Verdict<true> {
   const clock = besideClock(before, after);
@@ -83,7 +86,9 @@ function trusts(form: DayForm, hit: Hit): Verdict<true> {
       return trustsNumbers(hit);
     case 'named':
       if (!lead && /^\d+ /.test(day) && afterLabel(before)) return null;
-      return lead || stopsHere(after) || standsApart(before) ? true : DOUBT;
+      if (stopsHere(after) || standsApart(before)) return true;
+      // "Essay on the 4th of July parade" describes the next word.
+      return (lead && !day.startsWith('the')) || afterAppointment(before) ? true : DOUBT;
     case 'ordinal':
       if (!stopsHere(after) || /^ (?:to|and|in a row)\b/i.test(after)) return null;
       return (lead && lead !== 'for') || !day.startsWith('the') || besideClock(before, after) ? true : null;
@@ -102,13 +107,14 @@ function trusts(form: DayForm, hit: Hit): Verdict<true> {
 function readDay(form: DayForm, hit: Hit, repeats: boolean, options: ReadOptions): Verdict<DateValue> {
   const { groups, words, before } = hit;
   const [lead, day = ''] = groups;
-  if ((lead === 'from' && !repeats) || (!lead && (afterSubject(before) || afterRefusedLead(before))))
-    return null;
+  if ((lead === 'from' && !repeats) || (!lead && (afterSubject(before) || afterRefusedLead(before)))) {
+    return CLOCK_NEXT.test(hit.after) ? DOUBT : null;
+  }
   const verdict = trusts(form, hit);
   if (verdict !== true) return verdict;
   if ((!lead && afterBound(before)) || (lead === 'for' && ARRANGING.test(before))) return DOUBT;
   const value = dayOf(form, day, options);
-  return value ? { ...value, half: halfNamedIn(words), night: /night|tonite/i.test(words) } : DOUBT;
+  return value ? { ...value, half: halfNamedIn(words) } : DOUBT;
 }
 
 export function takeDate(
@@ -120,9 +126,9 @@ export function takeDate(
   const phrases = PATTERNS.flatMap(([form, pattern]) =>
     scanner.take(pattern, (hit) => readDay(form, hit, repeats, options)),
   );
-  const [first] = phrases;
+  const [first, second] = phrases;
   // "Tomorrow (Thursday)" names one day twice.
-  if (first && phrases.every(({ value }) => value.date === first.value.date)) {
+  if (first && phrases.length === 2 && second?.value.date === first.value.date) {
     return { value: first.value, spans: phrases.flatMap(({ spans }) => spans) };
   }
   return scanner.only(phrases);

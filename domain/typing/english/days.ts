@@ -22,7 +22,7 @@ export const DAY_FORMS: readonly (readonly [DayForm, string])[] = [
     'numeric',
     `${ON_WEEKDAY}(?:\\d{4}-\\d\\d-\\d\\d|\\d{1,2}/\\d{1,2}(?:/(?:\\d{4}|\\d\\d))?|\\d{1,2}[.-]\\d{1,2}[.-]20\\d\\d)`,
   ],
-  ['ordinal', `(?:${WEEKDAY},? (?:the )?|the )${ORDINAL}`],
+  ['ordinal', `(?:${WEEKDAY},? (?:the )?|the |(?<=due ))${ORDINAL}`],
   ['offset', `(?:in|within) ${UNITS}(?: time)?|${UNITS} from (?:now|today|tomorrow)`],
   [
     'casual',

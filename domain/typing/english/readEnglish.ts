@@ -6,13 +6,14 @@ import { takeRepeat } from './repeats';
 import { takeTime } from './times';
 
 const MORNING = /\b(?:wake|get up|alarm|breakfast|sunrise|morning)\b/i;
-const EVENING =
-  /\b(?:dinner|supper|drinks|party|movie|cinema|concert|pub|bed|bedtime|sleep|evening|night)\b/i;
+const EVENING = /\b(?:dinner|supper|drinks|party|movie|cinema|concert|pub|evening)\b/i;
+const NIGHT = /\b(?:bed|bedtime|sleep)\b/i;
 const WORKING_HOURS =
   /\b(?:stand-?up|class|lecture|exam|school|work|shift|meeting|dentist|doctor|interview)\b/i;
 
 function halfSuggestedBy(text: string, start: number): HalfDay | undefined {
   if (MORNING.test(text)) return 'am';
+  if (NIGHT.test(text)) return 'night';
   if (EVENING.test(text)) return 'pm';
   return WORKING_HOURS.test(text) && start >= 7 * 60 ? 'am' : undefined;
 }

@@ -38,6 +38,7 @@ const UNSUPPORTED = wholeWords(
     `(?:${EVERY} month|monthly) on the ${NTH} (?:${WEEKDAY}|day|weekday)`,
     `${ORDINAL} (?:and|&) (?:the )?${ORDINAL} (?:of )?(?:every|each) month`,
     `(?:${EVERY} month|monthly) on the ${ORDINAL} (?:and|&) (?:the )?${ORDINAL}`,
+    `${EVERY} ${PART_OF_DAY} (?:and|&) ${PART_OF_DAY}`,
     `(?:twice|\\w+ times|\\dx) (?:daily|weekly|monthly|${EVERY} \\w+)`,
   ].join('|'),
 );

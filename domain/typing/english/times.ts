@@ -24,6 +24,13 @@ const afterMeasure = endingIn(
 );
 const MEASURING =
   /\b(?:multiply|divide|increase|decrease|reduce|raise|lower|extend|count|rate|scale|thermostat|oven|volume|price)\b/i;
+const afterActivity = endingIn(
+  'lunch|dinner|brunch|meeting|class|lecture|shift|work|gym|library|group|workshop|hours',
+);
+/** The time of something else: "Friday's 3pm call", or of the reminder. */
+const OTHER_EVENT = /(?:day|tomorrow|tonight|week)['’]s $|. remind me (?:at )?$/i;
+/** "Move the 3pm call to 4pm" is about those times. */
+const REARRANGING = /\b(?:move|reschedule|change|push|cancel|postpone)\b/i;
 const afterPace = endingIn('in|under|sub|pace|time|mark|timestamp|high');
 /** "Run 5k in 30 minutes" is a target. */
 const TARGET = /\d|\b(?:mile|marathon|learn|master|finish|complete|solve|do)\b/i;
@@ -78,13 +85,12 @@ function readRange({ groups, before, after }: Hit, dated: boolean): TimeValue | 
   const to = readClock(second, part);
   if (!from || !to || (!lead && afterSubject(before))) return null;
   if (!from.named && !lead && afterLabel(before)) return null;
-  // "Move the call from 3pm to 4pm" is not an hour long.
-  if (/\b(?:move|reschedule|change|push|shift(?= \w+ from))\b/i.test(before) && link === ' to ') return null;
+  if (REARRANGING.test(before) && link === ' to ') return null;
   if (!from.named && !to.named) {
     const clocks = /:[0-5][05]$/.test(first) || /:[0-5][05]$/.test(second);
     const placed = lead
       ? dated && !afterLabel(before) && !MEASURING.test(before)
-      : before.endsWith(`${TAKEN} `);
+      : before.endsWith(`${TAKEN} `) || (dated && afterActivity(before));
     if (!(clocks || placed) || !stopsHere(after) || /\./.test(first + second)) return null;
   }
   const time = joinReadings(from, to);
@@ -111,7 +117,12 @@ function trustsFigures({ groups: [lead = '', clock = ''], before, after }: Hit, 
 function readSingle(hit: Hit, dated: boolean): TimeValue | null {
   const { groups, before, after } = hit;
   const [lead, clock = '', part = ''] = groups;
-  if (!lead && !part && !/\d[:ap]|[ap]\.?m|noon|mid|clock|past|quarter/.test(clock)) return null;
+  if (!lead && !part && !/\d[:ap]|[ap]\.?m|noon|mid|clock|past|quarter/.test(clock)) {
+    const closesTheDay =
+      dated && before.endsWith(`${TAKEN} `) && after === '' && /^(?:[1-9]|1[0-2])$/.test(clock);
+    return closesTheDay ? { start: Number(clock) * 60, open: true } : null;
+  }
+  if (OTHER_EVENT.test(before) || (!lead && !stopsHere(after) && REARRANGING.test(before))) return null;
   if (OTHER_ZONE.test(after) || (!lead && (afterSubject(before) || afterBound(before)))) return null;
   if (lead === 'from ' && !stopsHere(after)) return null;
   if (/^ (?:to|or) \d/i.test(after) || /^ club\b/i.test(after)) return null;

@@ -37,5 +37,6 @@ export function weekdaysIn(words: string): number[] {
 
 export function halfNamedIn(words: string): HalfDay | undefined {
   if (/morning/i.test(words)) return 'am';
-  return /afternoon|evening|night|tonite/i.test(words) ? 'pm' : undefined;
+  if (/\b(?:to)?night|tonite/i.test(words)) return 'night';
+  return /afternoon|evening/i.test(words) ? 'pm' : undefined;
 }

@@ -13,6 +13,8 @@ const WORD_NEXT = new RegExp(`^ [${LETTERS}]`, 'i');
 const ENDS_IN_FIGURE = /^\D*\d{1,2}$/;
 const LINK_NEXT = /^ (?:con|com|en|no|na|mit|im|in|al|с|на|у|di)(?= )/i;
 
+const NIGHT = /noche|noite|malam|晚上|今晚|夜/i;
+
 const compiled = new Map<string, RegExp>();
 
 function patternOf(source: string, { spaced }: Habits): RegExp {
@@ -68,7 +70,8 @@ export function readOtherLanguage(scanner: Scanner, options: ReadOptions): Phras
   const habits = HABITS[options.language];
   if (!habits) return {};
   const text = scanner.rest;
-  const half = habits.am.test(text) ? 'am' : habits.pm.test(text) ? 'pm' : undefined;
+  const late = NIGHT.test(text) ? 'night' : 'pm';
+  const half = habits.am.test(text) ? 'am' : habits.pm.test(text) ? late : undefined;
 
   const time = scanner.only(scanner.take(patternOf(habits.clock, habits), (hit) => readClock(hit, habits)));
   const dates = habits.dayAfterTomorrow
