@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { LAYOUT, RADIUS, SPACE } from '@/constants/spacing';
+import { type Tone, wash } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+type Props = {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+  testID?: string;
+};
+
+const styles = StyleSheet.create({
+  banner: { minHeight: LAYOUT.touch, paddingLeft: SPACE.md, paddingRight: SPACE.xs, borderRadius: RADIUS.input, borderWidth: 1 },
+  message: { flex: 1, paddingVertical: SPACE.sm },
+  action: { maxWidth: '40%' },
+});
+
+export function Banner({ message, tone = 'amber', icon = 'alert-circle', action, testID }: Props): ReactElement {
+  const colour = useTheme().fill[tone];
+  return (
+    <Row role="alert" testID={testID} style={[styles.banner, { backgroundColor: wash(colour), borderColor: wash(colour, 0.35) }]}>
+      <Icon name={icon} ink={tone} />
+      <Text preset="small" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button kind="plain" small style={styles.action} {...action} />}
+    </Row>
+  );
+}

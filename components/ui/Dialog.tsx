@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/spacing';
+import { themedStyles } from '@/hooks/useTheme';
+
+import { Button } from './Button';
+import { Text } from './Text';
+
+type Props = { title: string; message?: string; cancelLabel?: string; onCancel: () => void; children: ReactNode };
+
+export const ANY_ORIENTATION: ('portrait' | 'landscape')[] = ['portrait', 'landscape'];
+
+const useStyles = themedStyles((theme) => ({
+  scrim: { flex: 1, backgroundColor: theme.scrim },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.xl },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    padding: SPACE.xl,
+    gap: SPACE.sm,
+    borderRadius: RADIUS.dialog,
+    borderWidth: 1,
+    borderColor: theme.border,
+    backgroundColor: theme.surface,
+    boxShadow: theme.shadow,
+  },
+  texts: { gap: SPACE.sm, marginBottom: SPACE.sm },
+}));
+
+/** Open while it is mounted. For a plain question, call `ask` or `confirm` instead. */
+export function Dialog({ title, message, cancelLabel, onCancel, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent supportedOrientations={ANY_ORIENTATION} aria-label={title} onRequestClose={onCancel}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
+          <View style={styles.dialog}>
+            <View style={styles.texts}>
+              <Text preset="heading" role="heading">{title}</Text>
+              {message ? <Text ink="muted">{message}</Text> : null}
+            </View>
+            {children}
+            <Button kind="plain" label={cancelLabel ?? t('common.cancel')} testID="dialog-cancel" onPress={onCancel} />
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/spacing';
+import { wash } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { useSpring } from './motion';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { FieldError } from './TextField';
+import { Touchable, type TouchableProps } from './Touchable';
+
+type Props = Partial<TouchableProps> & {
+  title: string;
+  line?: string;
+  value?: string;
+  icon?: IconName;
+  /** What ends the row. A row that can be tapped has a chevron by default. */
+  end?: ReactNode;
+};
+
+const useStyles = themedStyles((theme) => ({
+  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.xs },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1, maxWidth: '55%', textAlign: 'right' },
+  panel: { paddingBottom: SPACE.sm },
+  track: { width: 48, padding: 3, borderRadius: RADIUS.round, backgroundColor: wash(theme.ink.muted, 0.5) },
+  trackOn: { backgroundColor: theme.fill.accent },
+  knob: { width: 22, height: 22, borderRadius: RADIUS.round, backgroundColor: theme.ink.onFill },
+}));
+
+/** A bold title over a muted line, with an accent icon before it and a value after. */
+export function ListRow({ title, line, value, icon, end, onPress, ...props }: Props): ReactElement {
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon && <Icon name={icon} ink="accent" />}
+      <View style={styles.texts}>
+        <Text preset="strong">{title}</Text>
+        {line ? <Text preset="small" ink="muted">{line}</Text> : null}
+      </View>
+      {value ? <Text preset="small" ink="muted" style={styles.value}>{value}</Text> : null}
+      {end === undefined && onPress ? <Icon name="chevron-right" ink="muted" /> : end}
+    </>
+  );
+  return onPress ? (
+    <Touchable style={styles.row} onPress={onPress} {...props}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row} testID={props.testID}>
+      {content}
+    </View>
+  );
+}
+
+export function SwitchRow({ on, onChange, ...props }: Props & { on: boolean; onChange: (on: boolean) => void }): ReactElement {
+  const styles = useStyles();
+  const translateX = useSpring(on ? 20 : 0);
+  const toggle = (
+    <View style={[styles.track, on && styles.trackOn]}>
+      <Animated.View style={[styles.knob, { transform: [{ translateX }] }]} />
+    </View>
+  );
+  return <ListRow role="switch" aria-checked={on} end={toggle} onPress={() => onChange(!on)} {...props} />;
+}
+
+type ExpandingProps = Props & { open: boolean; onToggle: () => void; error?: string | null; children: ReactNode };
+
+/** A form row that opens in place. */
+export function ExpandingRow({ open, onToggle, error, children, ...props }: ExpandingProps): ReactElement {
+  const styles = useStyles();
+  const chevron = <Icon name={open ? 'chevron-up' : 'chevron-down'} ink="muted" />;
+  return (
+    <View>
+      <ListRow aria-expanded={open} end={chevron} onPress={onToggle} {...props} />
+      {open && <Stack style={styles.panel}>{children}</Stack>}
+      <FieldError message={error} />
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LAYOUT, SPACE } from '@/constants/spacing';
+import { useClearance } from '@/hooks/useClearance';
+import { themedStyles } from '@/hooks/useTheme';
+
+import { Glow } from './Glow';
+
+const useStyles = themedStyles((theme) => ({
+  canvas: { flex: 1, backgroundColor: theme.canvas },
+  column: { flex: 1, width: '100%', maxWidth: LAYOUT.column, alignSelf: 'center' },
+  fill: { flex: 1 },
+  content: { paddingHorizontal: LAYOUT.gutter, paddingTop: SPACE.xs, gap: SPACE.lg },
+}));
+
+/** The canvas and centred column of every screen, clear of the status bar and the keyboard. */
+export function Screen({ children, testID }: { children: ReactNode; testID?: string }): ReactElement {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View testID={testID} style={[styles.canvas, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <Glow />
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <View style={styles.fill}>{children}</View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** The props of any scrolling body, a FlatList too: gutters, and an end that clears whatever floats. */
+export function useBodyProps(): ScrollViewProps {
+  const styles = useStyles();
+  const { content } = useClearance();
+  return {
+    style: styles.fill,
+    contentContainerStyle: [styles.content, { paddingBottom: content }],
+    keyboardShouldPersistTaps: 'handled',
+    showsVerticalScrollIndicator: false,
+  };
+}
+
+export function ScrollBody(props: ScrollViewProps): ReactElement {
+  return <ScrollView {...useBodyProps()} {...props} />;
+}

@@ -1,0 +1,54 @@
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+
+import type { Day, Time } from '@/domain/dates';
+
+export type CalendarView = 'month' | 'week' | '3day' | 'day';
+
+/** Params can come from an address typed by anyone, so each screen checks them. */
+export type TabParams = {
+  Plans: undefined;
+  Calendar: { view?: CalendarView; date?: Day } | undefined;
+  Focus: { planId?: string; occurrenceDate?: Day } | undefined;
+  Memos: undefined;
+  Me: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Quadrant: { priority: number };
+  PlanEditor: { planId?: string; occurrenceDate?: Day; date?: Day; startTime?: Time; priority?: number } | undefined;
+  PlanSearch: undefined;
+  Timer: undefined;
+  FlipClock: undefined;
+  Session: { sessionId: string };
+  Stats: undefined;
+  MemoEditor: { memoId?: string; categoryId?: string } | undefined;
+  Categories: undefined;
+  Counters: undefined;
+  CounterEditor: { counterId?: string } | undefined;
+  Lock: undefined;
+  Backup: undefined;
+  Paywall: undefined;
+  RecentlyDeleted: undefined;
+  WidgetsHelp: undefined;
+  Credits: undefined;
+};
+
+export type ScreenProps<N extends keyof (TabParams & StackParams)> = {
+  route: { params: (TabParams & StackParams)[N] };
+};
+
+export const navigationRef = createNavigationContainerRef<StackParams>();
+
+/** Opens a screen above the tabs. */
+export const { navigate } = navigationRef;
+
+/** Closes whatever is above the tabs, and shows one of them. */
+export function openTab<N extends keyof TabParams>(screen: N, params?: TabParams[N]): void {
+  navigationRef.navigate('Tabs', { screen, params } as NavigatorScreenParams<TabParams>, { pop: true });
+}
+
+export function goBack(): void {
+  if (navigationRef.canGoBack()) navigationRef.goBack();
+  else openTab('Plans');
+}

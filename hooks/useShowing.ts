@@ -1,0 +1,12 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useSyncExternalStore } from 'react';
+
+/** Whether this component's screen is the one in front. Outside any screen it always is. */
+export function useShowing(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribe = (notify: () => void): (() => void) => {
+    const subscriptions = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
+    return () => subscriptions.forEach((stop) => stop?.());
+  };
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
