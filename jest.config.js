@@ -10,7 +10,10 @@ const ES_MODULES = [
 ].join('|');
 
 const common = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^chrono-node/(.*)$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1',
+  },
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/', '<rootDir>/e2e/'],
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/server/'],
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES}))`],

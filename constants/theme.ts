@@ -78,4 +78,7 @@ export const PRIORITY_TONES = { 1: 'red', 2: 'amber', 3: 'blue', 4: 'green' } as
 
 /** A #RRGGBB colour at an opacity; by default the wash behind a selected choice. */
 export const wash = (colour: string, opacity: number = 0.1): string =>
-  colour + Math.round(opacity * 255).toString(16).padStart(2, '0');
+  colour +
+  Math.round(opacity * 255)
+    .toString(16)
+    .padStart(2, '0');

@@ -4,7 +4,8 @@ import { type Language, LANGUAGES } from '@/constants/languages';
 export function languageFor(tag: string): Language | undefined {
   const [base, ...rest] = tag.split('-');
   if (base !== 'zh') return LANGUAGES.find((language) => language.split('-')[0] === base);
-  const traditional = !rest.includes('Hans') && rest.some((part) => ['Hant', 'TW', 'HK', 'MO'].includes(part));
+  const traditional =
+    !rest.includes('Hans') && rest.some((part) => ['Hant', 'TW', 'HK', 'MO'].includes(part));
   return traditional ? 'zh-Hant' : 'zh-Hans';
 }
 

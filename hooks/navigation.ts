@@ -16,7 +16,8 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Quadrant: { priority: number };
-  PlanEditor: { planId?: string; occurrenceDate?: Day; date?: Day; startTime?: Time; priority?: number } | undefined;
+  PlanEditor:
+    { planId?: string; occurrenceDate?: Day; date?: Day; startTime?: Time; priority?: number } | undefined;
   PlanSearch: undefined;
   Timer: undefined;
   FlipClock: undefined;

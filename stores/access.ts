@@ -7,7 +7,8 @@ import { useClock } from './clock';
 import { getDevice, useDataStore } from './data';
 import { getSettings, updateSettings } from './settings';
 
-export const isPremium = (): boolean => hasPremium(getSettings().trialStartAt, getDevice().entitlement, Date.now());
+export const isPremium = (): boolean =>
+  hasPremium(getSettings().trialStartAt, getDevice().entitlement, Date.now());
 
 export const useAccess = create<{ premium: boolean }>(() => ({ premium: false }));
 

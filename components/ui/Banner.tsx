@@ -19,15 +19,31 @@ type Props = {
 };
 
 const styles = StyleSheet.create({
-  banner: { minHeight: LAYOUT.touch, paddingLeft: SPACE.md, paddingRight: SPACE.xs, borderRadius: RADIUS.input, borderWidth: 1 },
+  banner: {
+    minHeight: LAYOUT.touch,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.xs,
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+  },
   message: { flex: 1, paddingVertical: SPACE.sm },
   action: { maxWidth: '40%' },
 });
 
-export function Banner({ message, tone = 'amber', icon = 'alert-circle', action, testID }: Props): ReactElement {
+export function Banner({
+  message,
+  tone = 'amber',
+  icon = 'alert-circle',
+  action,
+  testID,
+}: Props): ReactElement {
   const colour = useTheme().fill[tone];
   return (
-    <Row role="alert" testID={testID} style={[styles.banner, { backgroundColor: wash(colour), borderColor: wash(colour, 0.35) }]}>
+    <Row
+      role="alert"
+      testID={testID}
+      style={[styles.banner, { backgroundColor: wash(colour), borderColor: wash(colour, 0.35) }]}
+    >
       <Icon name={icon} ink={tone} />
       <Text preset="small" style={styles.message}>
         {message}

@@ -47,7 +47,16 @@ const useStyles = themedStyles((theme) => ({
   plain: {},
 }));
 
-export function Button({ label, kind = 'primary', icon, busy, small, style, disabled, ...props }: Props): ReactElement {
+export function Button({
+  label,
+  kind = 'primary',
+  icon,
+  busy,
+  small,
+  style,
+  disabled,
+  ...props
+}: Props): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const ink = INKS[kind];
@@ -58,7 +67,11 @@ export function Button({ label, kind = 'primary', icon, busy, small, style, disa
       aria-busy={busy}
       {...props}
     >
-      {busy ? <ActivityIndicator aria-hidden color={theme.ink[ink]} /> : icon && <Icon name={icon} ink={ink} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={theme.ink[ink]} />
+      ) : (
+        icon && <Icon name={icon} ink={ink} />
+      )}
       <Text preset={small ? 'label' : 'strong'} ink={ink} centred style={styles.label}>
         {label}
       </Text>

@@ -29,14 +29,22 @@ export function ClockInput({ mode, label, value, onChange, testID }: ClockInputP
   const picker = {
     mode,
     value: new Date(mode === 'date' ? instantOf(value, '12:00') : instantOf(QUIET_DAY, value)),
-    onValueChange: (_event: unknown, date: Date): void => onChange((mode === 'date' ? localDay : localTime)(date.getTime())),
+    onValueChange: (_event: unknown, date: Date): void =>
+      onChange((mode === 'date' ? localDay : localTime)(date.getTime())),
   };
   const shown = mode === 'date' ? format.date(value, 'shortWithYear') : format.time(value);
   return (
     <Row>
-      <Text ink="muted" style={{ flex: 1 }}>{label}</Text>
+      <Text ink="muted" style={{ flex: 1 }}>
+        {label}
+      </Text>
       {Platform.OS === 'android' ? (
-        <Pill label={shown} aria-label={`${label}, ${shown}`} testID={testID} onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: !hour12 })} />
+        <Pill
+          label={shown}
+          aria-label={`${label}, ${shown}`}
+          testID={testID}
+          onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: !hour12 })}
+        />
       ) : (
         <DateTimePicker
           {...picker}

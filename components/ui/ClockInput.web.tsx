@@ -14,14 +14,23 @@ export function ClockInput({ mode, label, value, onChange, testID }: ClockInputP
   // A half-typed value stays in the field without reaching the form.
   const [typing, setTyping] = useState<string | null>(null);
   const change = (typed: string): void => {
-    const whole = mode === 'date' ? day.safeParse(typed).success && typed >= '1000' : time.safeParse(typed).success;
+    const whole =
+      mode === 'date' ? day.safeParse(typed).success && typed >= '1000' : time.safeParse(typed).success;
     setTyping(whole ? null : typed);
     if (whole) onChange(typed);
   };
-  const look = { ...inputLook(theme), borderStyle: 'solid', boxSizing: 'border-box', paddingInline: SPACE.md, colorScheme: theme.scheme };
+  const look = {
+    ...inputLook(theme),
+    borderStyle: 'solid',
+    boxSizing: 'border-box',
+    paddingInline: SPACE.md,
+    colorScheme: theme.scheme,
+  };
   return (
     <Row>
-      <Text ink="muted" style={{ flex: 1 }}>{label}</Text>
+      <Text ink="muted" style={{ flex: 1 }}>
+        {label}
+      </Text>
       <input
         type={mode}
         aria-label={label}

@@ -8,7 +8,13 @@ import { themedStyles } from '@/hooks/useTheme';
 import { Button } from './Button';
 import { Text } from './Text';
 
-type Props = { title: string; message?: string; cancelLabel?: string; onCancel: () => void; children: ReactNode };
+type Props = {
+  title: string;
+  message?: string;
+  cancelLabel?: string;
+  onCancel: () => void;
+  children: ReactNode;
+};
 
 export const ANY_ORIENTATION: ('portrait' | 'landscape')[] = ['portrait', 'landscape'];
 
@@ -34,16 +40,30 @@ export function Dialog({ title, message, cancelLabel, onCancel, children }: Prop
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent supportedOrientations={ANY_ORIENTATION} aria-label={title} onRequestClose={onCancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ANY_ORIENTATION}
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
           <View style={styles.dialog}>
             <View style={styles.texts}>
-              <Text preset="heading" role="heading">{title}</Text>
+              <Text preset="heading" role="heading">
+                {title}
+              </Text>
               {message ? <Text ink="muted">{message}</Text> : null}
             </View>
             {children}
-            <Button kind="plain" label={cancelLabel ?? t('common.cancel')} testID="dialog-cancel" onPress={onCancel} />
+            <Button
+              kind="plain"
+              label={cancelLabel ?? t('common.cancel')}
+              testID="dialog-cancel"
+              onPress={onCancel}
+            />
           </View>
         </ScrollView>
       </KeyboardAvoidingView>

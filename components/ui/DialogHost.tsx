@@ -20,9 +20,20 @@ export function DialogHost(): ReactElement | null {
   if (!dialog || !topmost) return null;
   const plainKind = dialog.choices.length === 1 ? 'primary' : 'secondary';
   return (
-    <Dialog title={dialog.title} message={dialog.message} cancelLabel={dialog.cancelLabel} onCancel={() => dialog.answer(null)}>
+    <Dialog
+      title={dialog.title}
+      message={dialog.message}
+      cancelLabel={dialog.cancelLabel}
+      onCancel={() => dialog.answer(null)}
+    >
       {dialog.choices.map(({ value, label, danger, testID }) => (
-        <Button key={label} kind={danger ? 'danger' : plainKind} label={label} testID={testID} onPress={() => dialog.answer(value)} />
+        <Button
+          key={label}
+          kind={danger ? 'danger' : plainKind}
+          label={label}
+          testID={testID}
+          onPress={() => dialog.answer(value)}
+        />
       ))}
     </Dialog>
   );

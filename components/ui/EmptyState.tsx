@@ -33,7 +33,13 @@ const useStyles = themedStyles((theme) => ({
   },
   left: { transform: [{ translateX: -26 }, { rotate: '-12deg' }, { scale: 0.88 }] },
   right: { transform: [{ translateX: 26 }, { rotate: '12deg' }, { scale: 0.88 }] },
-  front: { backgroundColor: theme.surface, alignItems: 'center', justifyContent: 'center', gap: 6, boxShadow: theme.accentGlow },
+  front: {
+    backgroundColor: theme.surface,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    boxShadow: theme.accentGlow,
+  },
   rule: { width: 36, height: 4, borderRadius: 2, backgroundColor: wash(theme.fill.accent, 0.3) },
   shortRule: { width: 22 },
   action: { marginTop: SPACE.sm },
@@ -53,8 +59,12 @@ export function EmptyState({ icon, title, line, children }: Props): ReactElement
           <View style={[styles.rule, styles.shortRule]} />
         </View>
       </View>
-      <Text preset="subheading" centred>{title}</Text>
-      <Text preset="small" ink="muted" centred>{line}</Text>
+      <Text preset="subheading" centred>
+        {title}
+      </Text>
+      <Text preset="small" ink="muted" centred>
+        {line}
+      </Text>
       {children ? <View style={styles.action}>{children}</View> : null}
     </View>
   );

@@ -16,7 +16,14 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
 });
 
-type Props = { title: string; kicker?: string; line?: string; compact?: boolean; back?: boolean; children?: ReactNode };
+type Props = {
+  title: string;
+  kicker?: string;
+  line?: string;
+  compact?: boolean;
+  back?: boolean;
+  children?: ReactNode;
+};
 
 /** A tab's large header, or with `back` the compact one of a screen above the tabs. Children are its actions. */
 export function Header({ title, kicker, line, compact, back, children }: Props): ReactElement {
@@ -25,21 +32,41 @@ export function Header({ title, kicker, line, compact, back, children }: Props):
     <Row gap="xs" style={styles.header}>
       {back && <IconButton icon="arrow-left" label={t('common.back')} testID="back" onPress={goBack} />}
       <View style={[styles.titles, back && { marginLeft: SPACE.xs }]}>
-        {kicker ? <Text preset="kicker" ink="accent">{kicker}</Text> : null}
+        {kicker ? (
+          <Text preset="kicker" ink="accent">
+            {kicker}
+          </Text>
+        ) : null}
         <Text preset={back || compact ? 'title' : 'display'} role="heading" maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
-        {line ? <Text preset="small" ink="muted">{line}</Text> : null}
+        {line ? (
+          <Text preset="small" ink="muted">
+            {line}
+          </Text>
+        ) : null}
       </View>
       {children}
     </Row>
   );
 }
 
-type FormProps = { title: string; onSave: () => void; onCancel?: () => void; saveTestID?: string; guided?: boolean };
+type FormProps = {
+  title: string;
+  onSave: () => void;
+  onCancel?: () => void;
+  saveTestID?: string;
+  guided?: boolean;
+};
 
 /** Cancel / title / Save. */
-export function FormHeader({ title, onSave, onCancel = goBack, saveTestID, guided }: FormProps): ReactElement {
+export function FormHeader({
+  title,
+  onSave,
+  onCancel = goBack,
+  saveTestID,
+  guided,
+}: FormProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap="xs" style={styles.form}>

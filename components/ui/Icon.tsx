@@ -19,7 +19,12 @@ export function Icon({ name, size = 18, ink = 'text', colour }: Props): ReactEle
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, inks[ink], { fontSize: size, lineHeight: size, width: size }, colour ? { color: colour } : null]}
+      style={[
+        styles.glyph,
+        inks[ink],
+        { fontSize: size, lineHeight: size, width: size },
+        colour ? { color: colour } : null,
+      ]}
     >
       {String.fromCodePoint(glyphs[name])}
     </Text>

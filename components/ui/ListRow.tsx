@@ -22,7 +22,13 @@ type Props = Partial<TouchableProps> & {
 };
 
 const useStyles = themedStyles((theme) => ({
-  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.xs },
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: SPACE.xs,
+  },
   texts: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1, maxWidth: '55%', textAlign: 'right' },
   panel: { paddingBottom: SPACE.sm },
@@ -39,9 +45,17 @@ export function ListRow({ title, line, value, icon, end, onPress, ...props }: Pr
       {icon && <Icon name={icon} ink="accent" />}
       <View style={styles.texts}>
         <Text preset="strong">{title}</Text>
-        {line ? <Text preset="small" ink="muted">{line}</Text> : null}
+        {line ? (
+          <Text preset="small" ink="muted">
+            {line}
+          </Text>
+        ) : null}
       </View>
-      {value ? <Text preset="small" ink="muted" style={styles.value}>{value}</Text> : null}
+      {value ? (
+        <Text preset="small" ink="muted" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
       {end === undefined && onPress ? <Icon name="chevron-right" ink="muted" /> : end}
     </>
   );
@@ -56,7 +70,11 @@ export function ListRow({ title, line, value, icon, end, onPress, ...props }: Pr
   );
 }
 
-export function SwitchRow({ on, onChange, ...props }: Props & { on: boolean; onChange: (on: boolean) => void }): ReactElement {
+export function SwitchRow({
+  on,
+  onChange,
+  ...props
+}: Props & { on: boolean; onChange: (on: boolean) => void }): ReactElement {
   const styles = useStyles();
   const translateX = useSpring(on ? 20 : 0);
   const toggle = (
@@ -67,7 +85,12 @@ export function SwitchRow({ on, onChange, ...props }: Props & { on: boolean; onC
   return <ListRow role="switch" aria-checked={on} end={toggle} onPress={() => onChange(!on)} {...props} />;
 }
 
-type ExpandingProps = Props & { open: boolean; onToggle: () => void; error?: string | null; children: ReactNode };
+type ExpandingProps = Props & {
+  open: boolean;
+  onToggle: () => void;
+  error?: string | null;
+  children: ReactNode;
+};
 
 /** A form row that opens in place. */
 export function ExpandingRow({ open, onToggle, error, children, ...props }: ExpandingProps): ReactElement {

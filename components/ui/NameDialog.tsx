@@ -24,7 +24,15 @@ export function NameDialog({ title, initial = '', onSubmit, onClose }: Props): R
   };
   return (
     <Dialog title={title} onCancel={onClose}>
-      <TextField label={t('common.name')} testID="name-input" autoFocus value={name} error={error} onChangeText={setName} onSubmitEditing={submit} />
+      <TextField
+        label={t('common.name')}
+        testID="name-input"
+        autoFocus
+        value={name}
+        error={error}
+        onChangeText={setName}
+        onSubmitEditing={submit}
+      />
       <Button label={t('common.save')} testID="confirm" onPress={submit} />
     </Dialog>
   );

@@ -11,12 +11,27 @@ const useStyles = themedStyles((theme) => ({
 }));
 
 /** `share` runs from 0 to 1. */
-export function ProgressBar({ share, label, tone = 'accent' }: { share: number; label: string; tone?: Tone }): ReactElement {
+export function ProgressBar({
+  share,
+  label,
+  tone = 'accent',
+}: {
+  share: number;
+  label: string;
+  tone?: Tone;
+}): ReactElement {
   const styles = useStyles();
   const backgroundColor = useTheme().fill[tone];
   const percent = Math.round(100 * Math.min(1, share || 0));
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor }]} />
     </View>
   );

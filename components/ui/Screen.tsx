@@ -20,7 +20,10 @@ export function Screen({ children, testID }: { children: ReactNode; testID?: str
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View testID={testID} style={[styles.canvas, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View
+      testID={testID}
+      style={[styles.canvas, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
       <Glow />
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <View style={styles.fill}>{children}</View>

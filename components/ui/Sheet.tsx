@@ -21,8 +21,19 @@ type Props = { title: string; onClose: () => void; children: ReactNode; testID?:
 const useStyles = themedStyles((theme) => ({
   scrim: { flex: 1, backgroundColor: theme.scrim },
   column: { flex: 1, width: '100%', maxWidth: LAYOUT.column, alignSelf: 'center' },
-  sheet: { backgroundColor: theme.surface, borderTopLeftRadius: RADIUS.dialog, borderTopRightRadius: RADIUS.dialog },
-  grip: { alignSelf: 'center', width: 40, height: 4, marginVertical: SPACE.sm, borderRadius: 2, backgroundColor: wash(theme.ink.muted, 0.4) },
+  sheet: {
+    backgroundColor: theme.surface,
+    borderTopLeftRadius: RADIUS.dialog,
+    borderTopRightRadius: RADIUS.dialog,
+  },
+  grip: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: SPACE.sm,
+    borderRadius: 2,
+    backgroundColor: wash(theme.ink.muted, 0.4),
+  },
   content: { paddingHorizontal: LAYOUT.gutter, gap: SPACE.sm },
   title: { flex: 1 },
 }));
@@ -39,10 +50,23 @@ export function Sheet({ title, onClose, children, testID }: Props): ReactElement
   const { height } = useWindowDimensions();
   if (!useShowing()) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent supportedOrientations={ANY_ORIENTATION} aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ANY_ORIENTATION}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <GestureHandlerRootView style={styles.column}>
-          <Pressable accessible={false} focusable={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Pressable
+            accessible={false}
+            focusable={false}
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={onClose}
+          />
           <BottomSheet
             enablePanDownToClose
             accessible={false}
@@ -58,7 +82,9 @@ export function Sheet({ title, onClose, children, testID }: Props): ReactElement
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View testID={testID} style={[styles.content, { paddingBottom: insets.bottom + SPACE.xl }]}>
                 <Row>
-                  <Text preset="heading" role="heading" style={styles.title}>{title}</Text>
+                  <Text preset="heading" role="heading" style={styles.title}>
+                    {title}
+                  </Text>
                   <IconButton icon="x" label={t('common.close')} testID="sheet-close" onPress={onClose} />
                 </Row>
                 {children}

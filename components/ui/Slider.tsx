@@ -5,7 +5,12 @@ import { LAYOUT } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 
 /** Whole numbers from 0 to 100. */
-export type SliderProps = { label: string; value: number; onChange: (value: number) => void; testID?: string };
+export type SliderProps = {
+  label: string;
+  value: number;
+  onChange: (value: number) => void;
+  testID?: string;
+};
 
 export function Slider({ label, value, onChange, testID }: SliderProps): ReactElement {
   const theme = useTheme();

@@ -15,12 +15,18 @@ export function Sway({ x = 0, y = 0, scale = 1, ms, still, style, ...props }: Sw
   useEffect(() => {
     if (!moving) return undefined;
     const easing = (time: number): number => Easing.inOut(Easing.sin)(1 - Math.abs(1 - 2 * time));
-    const loop = Animated.loop(Animated.timing(phase, { toValue: 1, duration: 2 * ms, easing, useNativeDriver: true }));
+    const loop = Animated.loop(
+      Animated.timing(phase, { toValue: 1, duration: 2 * ms, easing, useNativeDriver: true }),
+    );
     loop.start();
     return () => loop.stop();
   }, [moving, ms, phase]);
   const between = (from: number, to: number): Animated.AnimatedInterpolation<number> =>
     phase.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
-  const transform = [{ translateX: between(0, x) }, { translateY: between(0, y) }, { scale: between(1, scale) }];
+  const transform = [
+    { translateX: between(0, x) },
+    { translateY: between(0, y) },
+    { scale: between(1, scale) },
+  ];
   return <Animated.View style={[style, { transform }]} {...props} />;
 }

@@ -18,7 +18,12 @@ export function Sway({ x = 0, y = 0, scale = 1, ms, still, ...props }: SwayProps
     if (!moving) return undefined;
     const animation = view.current?.animate(
       { transform: ['none', `translate(${x}px, ${y}px) scale(${scale})`] },
-      { duration: ms, iterations: Infinity, direction: 'alternate', easing: ms >= SLOW_MS ? `steps(${ms / 500})` : 'ease-in-out' },
+      {
+        duration: ms,
+        iterations: Infinity,
+        direction: 'alternate',
+        easing: ms >= SLOW_MS ? `steps(${ms / 500})` : 'ease-in-out',
+      },
     );
     return () => animation?.cancel();
   }, [moving, x, y, scale, ms]);

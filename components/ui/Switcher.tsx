@@ -15,10 +15,20 @@ type Props<V> = {
 };
 
 const useStyles = themedStyles((theme) => ({
-  track: { borderRadius: 14, paddingHorizontal: SPACE.xs, backgroundColor: theme.scheme === 'dark' ? theme.raised : theme.border },
+  track: {
+    borderRadius: 14,
+    paddingHorizontal: SPACE.xs,
+    backgroundColor: theme.scheme === 'dark' ? theme.raised : theme.border,
+  },
   options: { flexDirection: 'row' },
   option: { flex: 1, minHeight: LAYOUT.touch, padding: SPACE.xs, justifyContent: 'center' },
-  thumb: { position: 'absolute', top: SPACE.xs, bottom: SPACE.xs, borderRadius: 10, backgroundColor: theme.fill.accent },
+  thumb: {
+    position: 'absolute',
+    top: SPACE.xs,
+    bottom: SPACE.xs,
+    borderRadius: 10,
+    backgroundColor: theme.fill.accent,
+  },
 }));
 
 export function Switcher<V extends string>({ options, value, onChange }: Props<V>): ReactElement {
@@ -32,7 +42,11 @@ export function Switcher<V extends string>({ options, value, onChange }: Props<V
     : { left: `${(100 * chosen) / options.length}%` as const };
   return (
     <View style={styles.track}>
-      <View role="tablist" style={styles.options} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View
+        role="tablist"
+        style={styles.options}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      >
         <Animated.View style={[styles.thumb, { width: `${100 / options.length}%` }, place]} />
         {options.map((option) => (
           <Touchable
@@ -43,7 +57,12 @@ export function Switcher<V extends string>({ options, value, onChange }: Props<V
             style={styles.option}
             onPress={() => onChange(option.value)}
           >
-            <Text preset="label" ink={option.value === value ? 'onFill' : 'muted'} centred maxFontSizeMultiplier={1.4}>
+            <Text
+              preset="label"
+              ink={option.value === value ? 'onFill' : 'muted'}
+              centred
+              maxFontSizeMultiplier={1.4}
+            >
               {option.label}
             </Text>
           </Touchable>

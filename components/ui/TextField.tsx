@@ -30,13 +30,25 @@ export const inputLook = (theme: Theme): TextStyle => ({
 });
 
 const useStyles = themedStyles((theme) => ({
-  input: { ...inputLook(theme), paddingHorizontal: SPACE.md, paddingVertical: SPACE.md, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    ...inputLook(theme),
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
   focused: { borderColor: theme.fill.accent },
   invalid: { borderColor: theme.fill.red },
 }));
 
-export function FieldError({ message, testID }: { message?: string | null; testID?: string }): ReactElement | null {
+export function FieldError({
+  message,
+  testID,
+}: {
+  message?: string | null;
+  testID?: string;
+}): ReactElement | null {
   return message ? (
     <Text preset="small" ink="red" role="alert" testID={testID}>
       {message}
@@ -44,19 +56,38 @@ export function FieldError({ message, testID }: { message?: string | null; testI
   ) : null;
 }
 
-export function TextField({ label, hideLabel, error, grow, style, onFocus, onBlur, ...props }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  grow,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
   return (
     <Stack gap="xs" grow={grow}>
-      {!hideLabel && <Text preset="label" ink="muted">{label}</Text>}
+      {!hideLabel && (
+        <Text preset="label" ink="muted">
+          {label}
+        </Text>
+      )}
       <TextInput
         aria-label={label}
         placeholderTextColor={theme.ink.muted}
         keyboardAppearance={theme.scheme}
         maxFontSizeMultiplier={2}
-        style={[styles.input, props.multiline && styles.multiline, focused && styles.focused, !!error && styles.invalid, style]}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          focused && styles.focused,
+          !!error && styles.invalid,
+          style,
+        ]}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

@@ -53,7 +53,8 @@ function Message({ message, failed, action }: ToastContent): ReactElement {
 }
 
 const CONFIG: ToastConfig = {
-  message: ({ props, isVisible }: ToastConfigParams<ToastContent>) => (isVisible ? <Message {...props} /> : null),
+  message: ({ props, isVisible }: ToastConfigParams<ToastContent>) =>
+    isVisible ? <Message {...props} /> : null,
 };
 
 /** Toasts sit in the band above the tab bar, beside "+". */

@@ -19,7 +19,13 @@ const styles = StyleSheet.create({
 });
 
 /** Whatever can be tapped. Give it a label where it holds no text, and 44 points each way. */
-export function Touchable({ onPress, style, feel = 'light', anchor, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  onPress,
+  style,
+  feel = 'light',
+  anchor,
+  ...props
+}: TouchableProps): ReactElement {
   return (
     <Pressable
       ref={anchor && anchorRef(anchor)}

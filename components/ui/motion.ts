@@ -15,7 +15,12 @@ export function useSpring(target: number): Animated.Value {
   useEffect(() => {
     if (!moved) return undefined;
     if (reduced) return value.setValue(target);
-    const spring = Animated.spring(value, { toValue: target, damping: 20, stiffness: 150, useNativeDriver: NATIVE_DRIVER });
+    const spring = Animated.spring(value, {
+      toValue: target,
+      damping: 20,
+      stiffness: 150,
+      useNativeDriver: NATIVE_DRIVER,
+    });
     spring.start();
     return () => spring.stop();
   }, [value, target, reduced, moved]);

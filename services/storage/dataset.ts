@@ -109,7 +109,8 @@ export class Dataset {
       this.chunkEntries.set(key, entries);
       for (const entry of entries) {
         const name = entryKey(entry);
-        const known = seen.has(name) || this.changed.has(name) || tableOf(this.data, entry.table).get(entry.id);
+        const known =
+          seen.has(name) || this.changed.has(name) || tableOf(this.data, entry.table).get(entry.id);
         if (!known && entry.record) applyEntry(this.data, entry);
         seen.add(name);
       }

@@ -9,7 +9,9 @@ export const deviceKey = (name: keyof Device): string => `device/${name}`;
 export const SET_ASIDE_PREFIX = 'set-aside/';
 
 /** A damaged value is moved to a key of its own, so that its default can be used and saved. */
-export async function readDevice(storedKeys: readonly string[]): Promise<{ device: Device; setAside: string[] }> {
+export async function readDevice(
+  storedKeys: readonly string[],
+): Promise<{ device: Device; setAside: string[] }> {
   const setAside = storedKeys.filter((key) => key.startsWith(SET_ASIDE_PREFIX));
   const values: Partial<Record<keyof Device, unknown>> = {};
   const names = deviceSchema.keyof().options.filter((name) => storedKeys.includes(deviceKey(name)));

@@ -11,7 +11,8 @@ export async function readValue<T>(key: string, schema: z.ZodType<T>): Promise<T
   }
 }
 
-export const writeValue = (key: string, value: unknown): Promise<void> => keyValue.set(key, JSON.stringify(value));
+export const writeValue = (key: string, value: unknown): Promise<void> =>
+  keyValue.set(key, JSON.stringify(value));
 
 /** A pointer is stored twice, because everything behind it would be lost with it. */
 export const pointerKeys = (key: string): [string, string] => [key, `${key}-copy`];

@@ -1,5 +1,3 @@
-import './chronoLocales';
-
 import fc from 'fast-check';
 
 import { instantOf } from '@/domain/dates';

@@ -1,5 +1,3 @@
-import './chronoLocales';
-
 import { instantOf } from '@/domain/dates';
 
 import { type ReadOptions, readTitle, type TypedFields } from '../readTitle';

@@ -1,0 +1,73 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+
+import type { StackParams, TabParams } from '@/hooks/navigation';
+import { CrashBoundary } from '@/modules/backup/CrashBoundary';
+
+import { later } from './later';
+import { PlansScreen } from './screens/PlansScreen';
+import { TabBar } from './TabBar';
+
+// On the web this takes hidden tabs out of layout, painting and the keyboard's reach.
+if (Platform.OS === 'web') enableScreens();
+
+const Tab = createBottomTabNavigator<TabParams>();
+const Stack = createNativeStackNavigator<StackParams>();
+
+const LATER_TABS = (['Calendar', 'Focus', 'Memos', 'Me'] as const).map((name) => (
+  <Tab.Screen key={name} name={name} component={later(`${name}Screen`)} />
+));
+
+const ABOVE_TABS = (
+  [
+    'Quadrant',
+    'PlanEditor',
+    'PlanSearch',
+    'Timer',
+    'FlipClock',
+    'Session',
+    'Stats',
+    'MemoEditor',
+    'Categories',
+    'Counters',
+    'CounterEditor',
+    'Lock',
+    'Backup',
+    'Paywall',
+    'RecentlyDeleted',
+    'WidgetsHelp',
+    'Credits',
+  ] as const
+).map((name) => <Stack.Screen key={name} name={name} component={later(`${name}Screen`)} />);
+
+const guarded = ({ children }: { children: ReactElement }): ReactElement => (
+  <CrashBoundary>{children}</CrashBoundary>
+);
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={guarded}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Plans" component={PlansScreen} />
+      {LATER_TABS}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator(): ReactElement {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, orientation: 'portrait_up' }}
+      screenLayout={guarded}
+    >
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {ABOVE_TABS}
+    </Stack.Navigator>
+  );
+}

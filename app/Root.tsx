@@ -1,0 +1,31 @@
+import '@/services/i18n';
+
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DialogHost } from '@/components/ui/DialogHost';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { StorageGate } from '@/modules/backup/StorageGate';
+
+import { openApp } from './launch';
+import { Shell } from './Shell';
+import { ThemeProvider } from './ThemeProvider';
+
+void preventAutoHideAsync();
+
+const open = (): Promise<void> => openApp().finally(hide);
+
+export function Root(): ReactElement {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ThemeProvider>
+        <StorageGate open={open}>
+          <Shell />
+        </StorageGate>
+        <ToastHost />
+        <DialogHost />
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+}

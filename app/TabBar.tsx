@@ -1,0 +1,129 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { CommonActions } from '@react-navigation/native';
+import { BlurView } from 'expo-blur';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LayoutAnimation, Platform, View, type ViewStyle } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { LAYOUT, RADIUS, SPACE } from '@/constants/spacing';
+import { wash } from '@/constants/theme';
+import type { TabParams } from '@/hooks/navigation';
+import { useClearance } from '@/hooks/useClearance';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
+
+import { later } from './later';
+
+const SessionBar = later('SessionBar', { patient: true });
+
+const ICONS: Record<keyof TabParams, IconName> = {
+  Plans: 'check-square',
+  Calendar: 'calendar',
+  Focus: 'target',
+  Memos: 'file-text',
+  Me: 'user',
+};
+
+const WIDEN_MS = 300;
+const WEB_WIDENING = Platform.select({
+  web: { transitionProperty: 'flex-grow', transitionDuration: `${WIDEN_MS}ms` },
+}) as ViewStyle;
+
+const useStyles = themedStyles((theme) => ({
+  frame: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    paddingHorizontal: LAYOUT.gutter,
+    pointerEvents: 'box-none',
+  },
+  capsule: {
+    width: '100%',
+    maxWidth: 400,
+    height: LAYOUT.tabBar,
+    borderRadius: RADIUS.round,
+    boxShadow: theme.shadow,
+  },
+  glass: { position: 'absolute', inset: 0, borderRadius: RADIUS.round, overflow: 'hidden' },
+  tabs: {
+    flex: 1,
+    flexDirection: 'row',
+    padding: 6,
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: theme.border,
+    // Android cannot blur what is behind a floating view, so there the capsule is solid.
+    backgroundColor: wash(theme.surface, Platform.OS === 'android' ? 1 : 0.8),
+  },
+  tab: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minWidth: LAYOUT.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs + 2,
+    borderRadius: RADIUS.round,
+    overflow: 'hidden',
+  },
+  selected: { flexGrow: 2.4, backgroundColor: theme.fill.accent },
+  label: { flexShrink: 1 },
+}));
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { scheme } = useTheme();
+  const { t } = useTranslation();
+  const { tabBar } = useClearance();
+  const reduced = useReducedMotion();
+  const open = (name: string): void => {
+    if (!reduced && Platform.OS !== 'web') {
+      LayoutAnimation.configureNext({ duration: WIDEN_MS, update: { type: 'easeInEaseOut' } });
+    }
+    navigation.dispatch(CommonActions.navigate(name, undefined, { merge: true }));
+  };
+  return (
+    <>
+      {state.routeNames[state.index] !== 'Focus' && <SessionBar />}
+      <View style={[styles.frame, { bottom: tabBar }]}>
+        <View style={styles.capsule}>
+          {Platform.OS !== 'android' && <BlurView intensity={40} tint={scheme} style={styles.glass} />}
+          <View role="tablist" style={styles.tabs}>
+            {(state.routeNames as (keyof TabParams)[]).map((name, index) => {
+              const selected = index === state.index;
+              return (
+                <Touchable
+                  key={name}
+                  role="tab"
+                  aria-selected={selected}
+                  aria-label={t(`tabs.${name}`)}
+                  testID={`tab-${name.toLowerCase()}`}
+                  anchor={name === 'Focus' ? 'focusTab' : undefined}
+                  style={[styles.tab, !reduced && WEB_WIDENING, selected && styles.selected]}
+                  onPress={() => open(name)}
+                >
+                  <Icon name={ICONS[name]} size={20} ink={selected ? 'onFill' : 'muted'} />
+                  {selected && (
+                    <Text
+                      preset="label"
+                      ink="onFill"
+                      numberOfLines={1}
+                      maxFontSizeMultiplier={1.1}
+                      style={styles.label}
+                    >
+                      {t(`tabs.${name}`)}
+                    </Text>
+                  )}
+                </Touchable>
+              );
+            })}
+          </View>
+        </View>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { StackParams } from '@/hooks/navigation';
+
+export const LINKS: LinkingOptions<StackParams> = {
+  prefixes: ['focusplanner://'],
+  filter: (url) => !url.startsWith('focusplanner://auth'),
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Plans: { path: 'plans', alias: [''] },
+          Calendar: 'calendar/:view?/:date?',
+          Focus: 'focus',
+          Memos: 'memos',
+          Me: 'me',
+        },
+      },
+      Quadrant: { path: 'quadrant/:priority', parse: { priority: Number } },
+      PlanEditor: { path: 'plan/:planId?', parse: { priority: Number } },
+      PlanSearch: 'search',
+      Timer: 'timer',
+      FlipClock: 'clock',
+      Session: 'session/:sessionId',
+      Stats: 'stats',
+      MemoEditor: 'memo/:memoId?',
+      Categories: 'categories',
+      Counters: 'counters',
+      CounterEditor: 'counter/:counterId?',
+      Lock: 'lock',
+      Backup: 'backup',
+      Paywall: 'paywall',
+      RecentlyDeleted: 'deleted',
+      WidgetsHelp: 'widgets',
+      Credits: 'credits',
+    },
+  },
+};

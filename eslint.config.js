@@ -1,0 +1,100 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
+/** Imports point down this list only. */
+const LAYERS = [
+  ['app'],
+  ['modules'],
+  ['components', 'hooks'],
+  ['stores'],
+  ['services'],
+  ['domain'],
+  ['constants'],
+];
+const SOURCE = LAYERS.flat().map((folder) => `${folder}/**/*.{ts,tsx}`);
+const TESTS = ['**/__tests__/**', '**/testing/**', 'e2e/**'];
+
+const upwardImports = LAYERS.slice(1).map((layer, index) => ({
+  target: layer,
+  from: LAYERS.slice(0, index + 1).flat(),
+  message: 'Imports point down the list of folders only.',
+}));
+
+const sidewaysImports = readdirSync(join(__dirname, 'modules')).map((name) => ({
+  target: `modules/${name}`,
+  from: 'modules',
+  except: [`./${name}`],
+  message: 'Modules do not import one another.',
+}));
+
+const notInHermes = (restriction) => ({ ...restriction, message: 'Hermes does not have this.' });
+
+const WRAPPED = {
+  name: 'react-native',
+  importNames: ['Text', 'TextInput', 'Pressable', 'TouchableOpacity', 'Button', 'Switch', 'Alert'],
+  message: 'Use the primitive in components/ui.',
+};
+const STORAGE = { name: '@react-native-async-storage/async-storage', message: 'Use services/storage.' };
+
+module.exports = defineConfig([
+  { ignores: ['dist*/', 'ios/', 'android/', '.expo/', 'test-results/'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      // The compiler checks these, and far faster.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  { files: ['*.{js,mjs}', '{scripts,bench,plugins,server}/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: SOURCE,
+    ignores: TESTS,
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true, allowUnsafeDynamicCyclicDependency: true }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...upwardImports, ...sidewaysImports] },
+      ],
+      'no-restricted-globals': ['error', notInHermes({ name: 'crypto' })],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { object: 'Object', property: 'groupBy' },
+          { object: 'Map', property: 'groupBy' },
+          ...['PluralRules', 'RelativeTimeFormat', 'Segmenter', 'ListFormat', 'DisplayNames', 'Locale'].map(
+            (property) => ({ object: 'Intl', property }),
+          ),
+        ].map(notInHermes),
+      ],
+      'react/jsx-no-literals': 'error',
+    },
+  },
+  {
+    files: SOURCE,
+    ignores: [...TESTS, 'components/ui/**', 'services/storage/**'],
+    rules: { 'no-restricted-imports': ['error', { paths: [WRAPPED, STORAGE] }] },
+  },
+  {
+    files: ['domain/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*', '@react-*'] }],
+    },
+  },
+]);

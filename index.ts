@@ -1,0 +1,7 @@
+import '@/modules/widgets/register';
+
+import { registerRootComponent } from 'expo';
+
+import { Root } from '@/app/Root';
+
+registerRootComponent(Root);

@@ -1,0 +1,27 @@
+import backup from './en/backup.json';
+import calendar from './en/calendar.json';
+import cloud from './en/cloud.json';
+import common from './en/common.json';
+import device from './en/device.json';
+import editor from './en/editor.json';
+import focus from './en/focus.json';
+import lock from './en/lock.json';
+import me from './en/me.json';
+import memos from './en/memos.json';
+import plans from './en/plans.json';
+import stats from './en/stats.json';
+
+export const ENGLISH = {
+  ...common,
+  ...plans,
+  ...editor,
+  ...focus,
+  ...stats,
+  ...memos,
+  ...lock,
+  ...backup,
+  ...cloud,
+  ...calendar,
+  ...me,
+  ...device,
+};

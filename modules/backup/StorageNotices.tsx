@@ -1,0 +1,3 @@
+export function StorageNotices(): null {
+  return null;
+}

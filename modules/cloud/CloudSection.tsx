@@ -1,0 +1,3 @@
+export function CloudSection(): null {
+  return null;
+}

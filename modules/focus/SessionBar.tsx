@@ -1,0 +1,3 @@
+export function SessionBar(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimerWatcher(): null {
+  return null;
+}

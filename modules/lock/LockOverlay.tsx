@@ -1,0 +1,3 @@
+export function LockOverlay(): null {
+  return null;
+}

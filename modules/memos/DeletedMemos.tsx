@@ -1,0 +1,3 @@
+export function DeletedMemos(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeletedPlans(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlanSheets(): null {
+  return null;
+}

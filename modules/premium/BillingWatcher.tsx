@@ -1,0 +1,3 @@
+export function BillingWatcher(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UpgradeCard(): null {
+  return null;
+}

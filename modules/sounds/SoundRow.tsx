@@ -1,0 +1,3 @@
+export function SoundRow(): null {
+  return null;
+}

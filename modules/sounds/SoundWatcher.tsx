@@ -1,0 +1,3 @@
+export function SoundWatcher(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WidgetWatcher(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { run } from './run.mjs';
+
+run('npx expo export --platform ios --platform android --output-dir dist-phone');

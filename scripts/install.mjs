@@ -1,0 +1,3 @@
+import { install } from './run.mjs';
+
+install(process.argv[2]);
