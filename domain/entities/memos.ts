@@ -16,6 +16,16 @@ const memoFields = z.object({
   deletedAt: timestamp.nullable().default(null),
 });
 
+/** A node of the editor's JSON document. */
+export type RichNode = {
+  type: string;
+  text?: string;
+  attrs?: Record<string, unknown>;
+  marks?: { type: string; attrs?: Record<string, unknown> }[];
+  content?: RichNode[];
+};
+
+/** The outside of a document only: `documentFault` checks the nodes within. */
 export const richTextSchema = z.looseObject({ type: z.literal('doc') });
 export type RichText = z.infer<typeof richTextSchema>;
 
