@@ -8,7 +8,10 @@ import { count, day, id, text, time, timestamp } from './fields';
 export const FOCUS_MODES = ['pomodoro', 'countdown', 'countup'] as const;
 export type FocusMode = (typeof FOCUS_MODES)[number];
 
-const minutes = z.int().min(1).max(480);
+export const MOST_MINUTES = 480;
+export const MOST_ROUNDS = 12;
+
+const minutes = z.int().min(1).max(MOST_MINUTES);
 
 /** The choices of the focus set-up screen. */
 export const focusSetupSchema = z.object({
@@ -16,7 +19,7 @@ export const focusSetupSchema = z.object({
   workMinutes: minutes.default(25),
   shortRestMinutes: minutes.default(5),
   longRestMinutes: minutes.default(15),
-  rounds: z.int().min(1).max(12).default(4),
+  rounds: z.int().min(1).max(MOST_ROUNDS).default(4),
   countdownMinutes: minutes.default(25),
   autoStartRounds: z.boolean().default(false),
   companion: z.string().default(''),
@@ -51,6 +54,30 @@ export const focusSessionSchema = z
   }));
 export type FocusSession = z.infer<typeof focusSessionSchema>;
 
-/** The running session. There is at most one. */
-export const timerSchema = z.object({ id });
+/** Countdown and count-up are one phase of work. `waiting` is between a rest and the tap that starts a round. */
+export const PHASES = ['work', 'shortRest', 'longRest', 'waiting'] as const;
+export type Phase = (typeof PHASES)[number];
+
+/** The running session. There is at most one. Instants and lengths are in milliseconds. */
+export const timerSchema = z.object({
+  /** Also the id of the session that it becomes, which therefore cannot be saved twice. */
+  id,
+  setup: focusSetupSchema,
+  planId: id.nullable(),
+  occurrenceDate: day.nullable(),
+  planTitle: z.string().nullable(),
+  startedAt: z.int(),
+  localDate: day,
+  localTime: time,
+  /** The instant at which the fields below were true. Any later state is worked out from them. */
+  asOf: z.int(),
+  phase: z.enum(PHASES),
+  phaseLength: count,
+  phaseElapsed: count,
+  pausedAt: z.int().nullable(),
+  focusTime: count,
+  breakTime: count,
+  breakCount: count,
+  rounds: count,
+});
 export type Timer = z.infer<typeof timerSchema>;
