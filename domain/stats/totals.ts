@@ -1,7 +1,9 @@
 import type { Data } from '@/domain/data/data';
-import { type Day, eachDay } from '@/domain/dates';
+import { type Day, daysBetween, eachDay } from '@/domain/dates';
 import type { FocusSession } from '@/domain/entities/focus';
 import { compareText } from '@/domain/text';
+
+import type { Period } from './periods';
 
 /** The least focus that counts. */
 export const LEAST_COUNTED_SECONDS = 60;
@@ -29,3 +31,40 @@ export const focusSecondsBetween = (data: Data, from: Day, to: Day): number =>
 
 export const focusSecondsOfPlan = (data: Data, planId: string): number =>
   focusSecondsOf(data.focusSessions.by('plan', planId).filter(isCounted));
+
+/** What the plan was called when the session was linked to it. An imported session may not say. */
+export const planTitleOf = (data: Data, session: FocusSession): string | null =>
+  session.planTitle ?? (session.planId ? data.plans.get(session.planId)?.title : null) ?? null;
+
+/** A null title stands for the sessions that have no plan. */
+export type PlanTotal = { title: string | null; seconds: number };
+
+/** Longest first. Plans go by their present name, so a renamed plan or a split series stays one line. */
+export function totalsByPlan(data: Data, sessions: readonly FocusSession[]): PlanTotal[] {
+  const totals = new Map<string | null, number>();
+  for (const { planId, planTitle, focusSeconds } of sessions) {
+    const title = (planId ? data.plans.get(planId)?.title : null) ?? planTitle;
+    totals.set(title, (totals.get(title) ?? 0) + focusSeconds);
+  }
+  return [...totals].map(([title, seconds]) => ({ title, seconds })).sort((a, b) => b.seconds - a.seconds);
+}
+
+export type DayTotal = { day: Day; seconds: number };
+
+export const totalsByDay = (data: Data, { from, to }: Period): DayTotal[] =>
+  eachDay(from, to).map((day) => ({ day, seconds: focusSecondsBetween(data, day, day) }));
+
+export type PeriodTotals = {
+  sessions: FocusSession[];
+  seconds: number;
+  /** Over the days that have begun. */
+  dailyAverage: number;
+  plans: PlanTotal[];
+};
+
+export function totalsOf(data: Data, { from, to }: Period, today: Day): PeriodTotals {
+  const sessions = finishedSessionsBetween(data, from, to);
+  const seconds = focusSecondsOf(sessions);
+  const days = Math.max(1, daysBetween(from, to < today ? to : today) + 1);
+  return { sessions, seconds, dailyAverage: Math.round(seconds / days), plans: totalsByPlan(data, sessions) };
+}
