@@ -1,8 +1,7 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 
+import type { CalendarView } from '@/domain/calendar/pages';
 import type { Day, Time } from '@/domain/dates';
-
-export type CalendarView = 'month' | 'week' | '3day' | 'day';
 
 /** Params can come from an address typed by anyone, so each screen checks them. */
 export type TabParams = {

@@ -1,7 +1,42 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
+import { Switcher } from '@/components/ui/Switcher';
+import { LAYOUT, SPACE } from '@/constants/spacing';
+import { CALENDAR_VIEWS } from '@/domain/calendar/pages';
+import { day } from '@/domain/entities/fields';
+import { navigate, openTab, type ScreenProps } from '@/hooks/navigation';
+import { CalendarPage } from '@/modules/calendar/CalendarPage';
+import { UpgradeCard } from '@/modules/premium/UpgradeCard';
+import { useToday } from '@/stores/clock';
 
-export function CalendarScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+const shownDay = day.refine((date) => date >= '1000' && date < '9000');
+
+export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const view = CALENDAR_VIEWS.find((each) => each === route.params?.view) ?? 'month';
+  // With no date of its own the page follows today, past midnight too.
+  const date = shownDay.safeParse(route.params?.date).data;
+  return (
+    <Screen>
+      <Header compact kicker={t('calendar.kicker')} title={t('tabs.Calendar')}>
+        <Pill label={t('dates.today')} testID="calendar-today" onPress={() => openTab('Calendar', { view })} />
+        <IconButton icon="gift" label={t('counters.title')} testID="calendar-counters" onPress={() => navigate('Counters')} />
+      </Header>
+      <View style={{ paddingHorizontal: LAYOUT.gutter, paddingBottom: SPACE.sm }}>
+        <Switcher
+          value={view}
+          options={CALENDAR_VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`), testID: `calendar-view-${value}` }))}
+          onChange={(chosen) => openTab('Calendar', { view: chosen, date })}
+        />
+      </View>
+      <CalendarPage view={view} date={date ?? today} monthFooter={<UpgradeCard />} />
+    </Screen>
+  );
 }

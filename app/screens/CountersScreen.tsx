@@ -1,7 +1,20 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { navigate } from '@/hooks/navigation';
+import { CounterList } from '@/modules/counters/CounterList';
 
 export function CountersScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header back title={t('counters.title')}>
+        <IconButton icon="plus" ink="accent" label={t('counters.new')} testID="counter-add" onPress={() => navigate('CounterEditor')} />
+      </Header>
+      <CounterList />
+    </Screen>
+  );
 }

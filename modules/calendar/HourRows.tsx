@@ -1,0 +1,58 @@
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { wash } from '@/constants/theme';
+import { addDays, type Day, timeOf } from '@/domain/dates';
+import { navigate } from '@/hooks/navigation';
+import { themedStyles } from '@/hooks/useTheme';
+import { useFormat } from '@/stores/locale';
+
+import { GUTTER_WIDTH, HOUR_HEIGHT } from './grid';
+
+const HOURS = Array.from({ length: 24 }, (_, hour) => timeOf(hour * 60));
+
+const useStyles = themedStyles((theme) => ({
+  row: { height: HOUR_HEIGHT, flexDirection: 'row' },
+  label: { width: GUTTER_WIDTH, marginTop: -8, fontSize: 11 },
+  hour: { flex: 1, borderTopWidth: 1, borderStyle: 'dashed', borderColor: wash(theme.ink.muted, 0.25) },
+}));
+
+/** The empty hours behind the blocks. A tap starts a plan at that hour, on the day under the finger. */
+export function HourRows({ from, columns }: { from: Day; columns: number }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const format = useFormat();
+  const width = useRef(0);
+  const touchedAt = useRef(0);
+  const startPlan = (startTime: string): void => {
+    const column = Math.floor((columns * touchedAt.current) / (width.current - GUTTER_WIDTH)) || 0;
+    navigate('PlanEditor', { date: addDays(from, Math.max(0, Math.min(columns - 1, column))), startTime });
+  };
+  return (
+    <View
+      onLayout={(event) => {
+        width.current = event.nativeEvent.layout.width;
+      }}
+    >
+      {HOURS.map((time) => (
+        <View key={time} style={styles.row}>
+          <Text preset="caption" ink="muted" aria-hidden maxFontSizeMultiplier={1.1} style={styles.label}>
+            {format.time(time)}
+          </Text>
+          <Touchable
+            aria-label={t('calendar.planAt', { time: format.time(time) })}
+            testID={`calendar-hour-${time}`}
+            style={styles.hour}
+            onPressIn={({ nativeEvent }) => {
+              touchedAt.current = nativeEvent.locationX ?? 0;
+            }}
+            onPress={() => startPlan(time)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}

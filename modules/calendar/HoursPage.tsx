@@ -1,0 +1,79 @@
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useBodyProps } from '@/components/ui/Screen';
+import { Stack } from '@/components/ui/Stack';
+import { LAYOUT, SPACE } from '@/constants/spacing';
+import type { CalendarDay } from '@/domain/calendar/days';
+import { type Day, minutesOf, weekdayOf } from '@/domain/dates';
+import { useToday, wallClock } from '@/stores/clock';
+import { useFormat } from '@/stores/locale';
+
+import { AllDayCell } from './AllDayCell';
+import { DayColumn } from './DayColumn';
+import { DayTiles } from './DayTiles';
+import { GUTTER_WIDTH, offsetOf } from './grid';
+import { HourRows } from './HourRows';
+import { Pager } from './Pager';
+import { useLunarText } from './useLunarText';
+
+type Props = { from: Day; to: Day; days: CalendarDay[]; onTurn: (direction: 1 | -1) => void };
+
+const MINUTES_ABOVE_NOW = 90;
+
+const styles = StyleSheet.create({
+  head: { paddingHorizontal: LAYOUT.gutter, paddingVertical: SPACE.xs },
+  indented: { marginLeft: GUTTER_WIDTH },
+  row: { flexDirection: 'row' },
+  grid: { marginTop: SPACE.sm },
+  columns: { position: 'absolute', top: 0, bottom: 0, left: GUTTER_WIDTH, right: 0, flexDirection: 'row', pointerEvents: 'box-none' },
+});
+
+/** The week, three-day and day pages: columns on an hour grid that opens near now. */
+export function HoursPage({ from, to, days, onTurn }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const body = useBodyProps();
+  const lunar = useLunarText()(from);
+  const scroller = useRef<ScrollView>(null);
+  const opened = useRef(false);
+  const openNearNow = (): void => {
+    if (opened.current) return;
+    opened.current = true;
+    scroller.current?.scrollTo({ y: offsetOf(Math.max(0, minutesOf(wallClock().time) - MINUTES_ABOVE_NOW)), animated: false });
+  };
+  const columns = days.length;
+  const thisYear = to.slice(0, 4) === today.slice(0, 4);
+  const range = { from: format.date(from, 'short'), to: format.date(to, thisYear ? 'short' : 'shortWithYear') };
+  return (
+    <>
+      <Stack gap="xs" style={styles.head}>
+        {columns === 1 ? (
+          <Pager title={format.date(from, thisYear ? 'long' : 'full')} line={lunar && t('calendar.lunarDate', { date: lunar })} onTurn={onTurn} />
+        ) : (
+          <Pager title={t('calendar.range', range)} onTurn={onTurn} />
+        )}
+        <Stack gap="xs" style={columns > 1 && styles.indented}>
+          {columns > 1 && <DayTiles days={days} weekdays={days.map(({ day }) => weekdayOf(day))} selected={today} />}
+          <View style={styles.row}>
+            {days.map((day, column) => (
+              <AllDayCell key={column} day={day} columns={columns} />
+            ))}
+          </View>
+        </Stack>
+      </Stack>
+      <ScrollView {...body} ref={scroller} onContentSizeChange={openNearNow}>
+        <View style={styles.grid}>
+          <HourRows from={from} columns={columns} />
+          <View style={styles.columns}>
+            {days.map((day, column) => (
+              <DayColumn key={column} day={day} columns={columns} />
+            ))}
+          </View>
+        </View>
+      </ScrollView>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { LAYOUT, RADIUS } from '@/constants/spacing';
+import type { Day } from '@/domain/dates';
+import { openTab } from '@/hooks/navigation';
+import { themedStyles } from '@/hooks/useTheme';
+import { useFormat } from '@/stores/locale';
+
+type Props = { day: Day; count: number; style?: StyleProp<ViewStyle> };
+
+const useStyles = themedStyles((theme) => ({
+  more: { minHeight: LAYOUT.touch, justifyContent: 'center', borderRadius: RADIUS.chip, backgroundColor: theme.raised },
+}));
+
+/** Stands for what found no room. It opens the month page, which lists the whole of its chosen day. */
+export function MoreButton({ day, count, style }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const label = t('calendar.showAll', { date: useFormat().date(day, 'long') });
+  return (
+    <Touchable aria-label={label} testID="calendar-more" style={[styles.more, style]} onPress={() => openTab('Calendar', { view: 'month', date: day })}>
+      <Text preset="caption" ink="muted" centred numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {t('calendar.more', { number: count })}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useBodyProps } from '@/components/ui/Screen';
+import { SPACE } from '@/constants/spacing';
+import { countdownsOf } from '@/domain/counters';
+import { navigate } from '@/hooks/navigation';
+import { useData, useHistoryLoaded } from '@/hooks/useData';
+import { useToday } from '@/stores/clock';
+
+import { CounterRow } from './CounterRow';
+
+export function CounterList(): ReactElement {
+  const { t } = useTranslation();
+  const body = useBodyProps();
+  const countdowns = countdownsOf(useData((data) => data.counters.all()), useToday());
+  const empty = (
+    <EmptyState icon="gift" title={t('counters.emptyTitle')} line={t('counters.emptyLine')}>
+      <Button icon="plus" label={t('counters.new')} onPress={() => navigate('CounterEditor')} />
+    </EmptyState>
+  );
+  return (
+    <FlatList
+      {...body}
+      contentContainerStyle={[body.contentContainerStyle, { gap: SPACE.sm }]}
+      data={countdowns}
+      keyExtractor={({ counter }) => counter.id}
+      renderItem={({ item }) => <CounterRow {...item} />}
+      ListEmptyComponent={useHistoryLoaded() ? empty : null}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const COUNTER_ICONS = { birthday: 'gift', anniversary: 'heart', trip: 'map', other: 'star' } as const;
