@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
@@ -17,8 +17,11 @@ if (Platform.OS === 'web') enableScreens();
 const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();
 
+const screenFor = (name: Exclude<keyof (TabParams & StackParams), 'Tabs' | 'Plans'>): ComponentType =>
+  later(`${name}Screen`) as ComponentType;
+
 const LATER_TABS = (['Calendar', 'Focus', 'Memos', 'Me'] as const).map((name) => (
-  <Tab.Screen key={name} name={name} component={later(`${name}Screen`)} />
+  <Tab.Screen key={name} name={name} component={screenFor(name)} />
 ));
 
 const ABOVE_TABS = (
@@ -41,7 +44,7 @@ const ABOVE_TABS = (
     'WidgetsHelp',
     'Credits',
   ] as const
-).map((name) => <Stack.Screen key={name} name={name} component={later(`${name}Screen`)} />);
+).map((name) => <Stack.Screen key={name} name={name} component={screenFor(name)} />);
 
 const guarded = ({ children }: { children: ReactElement }): ReactElement => (
   <CrashBoundary>{children}</CrashBoundary>

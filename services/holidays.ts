@@ -12,7 +12,11 @@ const cacheSchema = z.object({ fetchedAt: z.number(), holidays: z.array(holidayS
 const FRESH_MS = 30 * DAY;
 
 /** Shows the cached holidays at once, and the server's where those are missing or old. Resolves to whether they are fresh. */
-export async function loadHolidays(region: string, year: string, show: (holidays: Holiday[]) => void): Promise<boolean> {
+export async function loadHolidays(
+  region: string,
+  year: string,
+  show: (holidays: Holiday[]) => void,
+): Promise<boolean> {
   const key = `holidays/${region}/${year}`;
   const cached = await readValue(key, cacheSchema).catch(() => null);
   if (cached) show(cached.holidays);

@@ -14,8 +14,11 @@ export const holidayKey = (region: string | null, year: string): string => `${re
 export async function wantHolidays(region: string | null, year: string): Promise<void> {
   const key = holidayKey(region, year);
   if (!region || Date.now() < (useHolidayStore.getState().askAgainAt[key] ?? 0)) return;
-  const askAgain = (at: number): void => useHolidayStore.setState(({ askAgainAt }) => ({ askAgainAt: { ...askAgainAt, [key]: at } }));
+  const askAgain = (at: number): void =>
+    useHolidayStore.setState(({ askAgainAt }) => ({ askAgainAt: { ...askAgainAt, [key]: at } }));
   askAgain(Infinity);
-  const fresh = await loadHolidays(region, year, (list) => useHolidayStore.setState(({ lists }) => ({ lists: { ...lists, [key]: list } })));
+  const fresh = await loadHolidays(region, year, (list) =>
+    useHolidayStore.setState(({ lists }) => ({ lists: { ...lists, [key]: list } })),
+  );
   if (!fresh) askAgain(Date.now() + MINUTE);
 }

@@ -26,13 +26,26 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactElement
   return (
     <Screen>
       <Header compact kicker={t('calendar.kicker')} title={t('tabs.Calendar')}>
-        <Pill label={t('dates.today')} testID="calendar-today" onPress={() => openTab('Calendar', { view })} />
-        <IconButton icon="gift" label={t('counters.title')} testID="calendar-counters" onPress={() => navigate('Counters')} />
+        <Pill
+          label={t('dates.today')}
+          testID="calendar-today"
+          onPress={() => openTab('Calendar', { view })}
+        />
+        <IconButton
+          icon="gift"
+          label={t('counters.title')}
+          testID="calendar-counters"
+          onPress={() => navigate('Counters')}
+        />
       </Header>
       <View style={{ paddingHorizontal: LAYOUT.gutter, paddingBottom: SPACE.sm }}>
         <Switcher
           value={view}
-          options={CALENDAR_VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`), testID: `calendar-view-${value}` }))}
+          options={CALENDAR_VIEWS.map((value) => ({
+            value,
+            label: t(`calendar.views.${value}`),
+            testID: `calendar-view-${value}`,
+          }))}
           onChange={(chosen) => openTab('Calendar', { view: chosen, date })}
         />
       </View>

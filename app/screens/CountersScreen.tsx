@@ -12,7 +12,13 @@ export function CountersScreen(): ReactElement {
   return (
     <Screen>
       <Header back title={t('counters.title')}>
-        <IconButton icon="plus" ink="accent" label={t('counters.new')} testID="counter-add" onPress={() => navigate('CounterEditor')} />
+        <IconButton
+          icon="plus"
+          ink="accent"
+          label={t('counters.new')}
+          testID="counter-add"
+          onPress={() => navigate('CounterEditor')}
+        />
       </Header>
       <CounterList />
     </Screen>

@@ -3,7 +3,13 @@ import fc from 'fast-check';
 import { countdownOf, countdownsOf, nextCountdown } from '@/domain/counters';
 import { addDays } from '@/domain/dates';
 
-const counter = (date, repeatYearly = true) => ({ id: date, title: date, date, type: 'other' as const, repeatYearly });
+const counter = (date, repeatYearly = true) => ({
+  id: date,
+  title: date,
+  date,
+  type: 'other' as const,
+  repeatYearly,
+});
 
 test.each([
   ['1999-01-23', true, '2027-01-13', '2027-01-23', 10],
@@ -33,7 +39,9 @@ test('a yearly counter that has begun is always within a year ahead, in its own 
 });
 
 test('the soonest come first and the past last', () => {
-  const counters = ['2027-01-01', '2027-03-01', '2027-01-12', '2027-01-14'].map((date) => counter(date, false));
+  const counters = ['2027-01-01', '2027-03-01', '2027-01-12', '2027-01-14'].map((date) =>
+    counter(date, false),
+  );
   expect(countdownsOf(counters, '2027-01-13').map(({ days }) => days)).toEqual([1, 47, -1, -12]);
   expect(nextCountdown(counters, '2027-03-02')).toBeUndefined();
 });

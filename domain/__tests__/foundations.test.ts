@@ -10,12 +10,21 @@ test('days are counted without regard to daylight saving', () => {
 });
 
 test('months are added from the anchor', () => {
-  expect([1, 2, 3, -2].map((count) => addMonths('2027-01-31', count))).toEqual(['2027-02-28', '2027-03-31', '2027-04-30', '2026-11-30']);
+  expect([1, 2, 3, -2].map((count) => addMonths('2027-01-31', count))).toEqual([
+    '2027-02-28',
+    '2027-03-31',
+    '2027-04-30',
+    '2026-11-30',
+  ]);
 });
 
 test('weekdays hold before 1970 too', () => {
   expect([weekdayOf('2027-01-13'), weekdayOf('1969-07-20')]).toEqual([3, 0]);
-  expect([0, 1, 6].map((start) => startOfWeek('2027-01-13', start))).toEqual(['2027-01-10', '2027-01-11', '2027-01-09']);
+  expect([0, 1, 6].map((start) => startOfWeek('2027-01-13', start))).toEqual([
+    '2027-01-10',
+    '2027-01-11',
+    '2027-01-09',
+  ]);
 });
 
 test('the week starts on the usual day of the region', () => {
@@ -23,7 +32,14 @@ test('the week starts on the usual day of the region', () => {
 });
 
 test.each([
-  ['en-GB', 'en'], ['zh-CN', 'zh-Hans'], ['zh-TW', 'zh-Hant'], ['zh-Hans-HK', 'zh-Hans'], ['zh-Hant-CN', 'zh-Hant'], ['pt-PT', 'pt-BR'], ['nl-NL', undefined], ['', undefined],
+  ['en-GB', 'en'],
+  ['zh-CN', 'zh-Hans'],
+  ['zh-TW', 'zh-Hant'],
+  ['zh-Hans-HK', 'zh-Hans'],
+  ['zh-Hant-CN', 'zh-Hant'],
+  ['pt-PT', 'pt-BR'],
+  ['nl-NL', undefined],
+  ['', undefined],
 ])('the device language %s is shown as %s', (tag, language) => {
   expect(languageFor(tag)).toBe(language);
 });

@@ -34,14 +34,23 @@ const runsPastMidnight = (plan: Occurrence): boolean =>
 export function calendarDays(data: Data, holidays: readonly Holiday[], from: Day, to: Day): CalendarDay[] {
   const days = new Map<Day | null, CalendarDay>();
   for (const day of eachDay(from, to)) {
-    days.set(day, { day, plans: [], overnight: [], sessions: finishedSessionsOn(data, day), counters: [], holidays: [] });
+    days.set(day, {
+      day,
+      plans: [],
+      overnight: [],
+      sessions: finishedSessionsOn(data, day),
+      counters: [],
+      holidays: [],
+    });
   }
   for (const plan of occurrencesBetween(data, addDays(from, -1), to)) {
     if (plan.skipped || !plan.date) continue;
     days.get(plan.date)?.plans.push(plan);
-    if (runsPastMidnight(plan) && plan.endTime !== '00:00') days.get(addDays(plan.date, 1))?.overnight.push(plan);
+    if (runsPastMidnight(plan) && plan.endTime !== '00:00')
+      days.get(addDays(plan.date, 1))?.overnight.push(plan);
   }
-  for (const counter of data.counters.all()) days.get(countdownOf(counter, from).date)?.counters.push(counter);
+  for (const counter of data.counters.all())
+    days.get(countdownOf(counter, from).date)?.counters.push(counter);
   for (const holiday of holidays) days.get(holiday.date)?.holidays.push(holiday.name);
   return [...days.values()];
 }

@@ -13,7 +13,13 @@ export function lunarDateOf(day: Day, region: string | null): LunarDate | null {
   if (!LUNAR_REGIONS.includes(region ?? '')) return null;
   const lunar = solarLunar.solar2lunar(...(day.split('-').map(Number) as [number, number, number]));
   if (lunar === -1) return null;
-  return { month: lunar.lMonth, day: lunar.lDay, leap: lunar.isLeap, monthName: lunar.monthCn, dayName: lunar.dayCn };
+  return {
+    month: lunar.lMonth,
+    day: lunar.lDay,
+    leap: lunar.isLeap,
+    monthName: lunar.monthCn,
+    dayName: lunar.dayCn,
+  };
 }
 
 /** The date as Chinese calendars print it; null in other languages. A short one names the month on its first day only. */

@@ -25,13 +25,24 @@ export function AllDayCell({ day, columns }: { day: CalendarDay; columns: number
   const dates = dateEntries(day, words);
   const plans = sortedPlans(day).filter((plan) => !isTimed(plan));
   const count = dates.length + plans.length;
-  const entries = [...dates, ...plans.slice(0, room).map((plan) => planEntry(plan, words))].slice(0, count > room ? room - 1 : room);
+  const entries = [...dates, ...plans.slice(0, room).map((plan) => planEntry(plan, words))].slice(
+    0,
+    count > room ? room - 1 : room,
+  );
   return (
     <View style={alone ? styles.wrapped : styles.column}>
       {entries.map((entry) => (
-        <EntryBlock key={entry.key} entry={entry} narrow={columns > 3} lines={columns > 3 ? 2 : 1} style={alone && styles.third} />
+        <EntryBlock
+          key={entry.key}
+          entry={entry}
+          narrow={columns > 3}
+          lines={columns > 3 ? 2 : 1}
+          style={alone && styles.third}
+        />
       ))}
-      {count > room && <MoreButton day={day.day} count={count - entries.length} style={alone && styles.third} />}
+      {count > room && (
+        <MoreButton day={day.day} count={count - entries.length} style={alone && styles.third} />
+      )}
     </View>
   );
 }

@@ -16,7 +16,8 @@ export function CalendarPage({ view, date, monthFooter }: Props): ReactElement {
   const today = useToday();
   const { from, to } = pageAround(view, date, useWeekStart());
   const days = useCalendarDays(from, to);
-  const turn = (direction: 1 | -1): void => openTab('Calendar', { view, date: turnPage(view, date, direction, today) });
+  const turn = (direction: 1 | -1): void =>
+    openTab('Calendar', { view, date: turnPage(view, date, direction, today) });
   return view === 'month' ? (
     <MonthPage date={date} days={days} footer={monthFooter} onTurn={turn} />
   ) : (

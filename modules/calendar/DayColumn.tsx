@@ -16,8 +16,22 @@ import { MoreButton } from './MoreButton';
 
 const useStyles = themedStyles((theme) => ({
   column: { flex: 1, pointerEvents: 'box-none' },
-  now: { position: 'absolute', left: 0, right: 0, height: 2, backgroundColor: theme.fill.red, pointerEvents: 'none' },
-  nowDot: { width: 8, height: 8, marginTop: -3, marginLeft: -4, borderRadius: 4, backgroundColor: theme.fill.red },
+  now: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 2,
+    backgroundColor: theme.fill.red,
+    pointerEvents: 'none',
+  },
+  nowDot: {
+    width: 8,
+    height: 8,
+    marginTop: -3,
+    marginLeft: -4,
+    borderRadius: 4,
+    backgroundColor: theme.fill.red,
+  },
 }));
 
 function NowLine(): ReactElement {
@@ -43,7 +57,13 @@ export function DayColumn({ day, columns }: { day: CalendarDay; columns: number 
         const height = offsetOf(item.end - item.start) - 2;
         const share = 100 / lanes;
         const key = `${item.start}/${lane}`;
-        const place: ViewStyle = { position: 'absolute', top: offsetOf(item.start) + 1, height, left: `${lane * share}%`, width: `${share - columns / 2}%` };
+        const place: ViewStyle = {
+          position: 'absolute',
+          top: offsetOf(item.start) + 1,
+          height,
+          left: `${lane * share}%`,
+          width: `${share - columns / 2}%`,
+        };
         if ('count' in item) return <MoreButton key={key} day={day.day} count={item.count} style={place} />;
         const entry = 'plan' in item ? planEntry(item.plan, words) : sessionEntry(item.session, words);
         const narrow = columns * lanes > 3;

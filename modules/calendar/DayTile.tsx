@@ -15,7 +15,17 @@ import { useFormat } from '@/stores/locale';
 type Props = { day: CalendarDay; selected: boolean; today: boolean; lunar: string | null };
 
 const useStyles = themedStyles((theme) => ({
-  tile: { flex: 1, minHeight: LAYOUT.touch, paddingTop: 4, paddingBottom: 2, margin: 1.5, alignItems: 'center', borderRadius: RADIUS.input, borderWidth: 1, borderColor: 'transparent' },
+  tile: {
+    flex: 1,
+    minHeight: LAYOUT.touch,
+    paddingTop: 4,
+    paddingBottom: 2,
+    margin: 1.5,
+    alignItems: 'center',
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
   someDone: { borderColor: theme.fill.amber, borderStyle: 'dashed' },
   allDone: { borderColor: theme.fill.green },
   today: { borderColor: theme.fill.accent, borderStyle: 'solid' },
@@ -45,14 +55,25 @@ export function DayTile({ day, selected, today, lunar }: Props): ReactElement {
     <Touchable
       aria-label={label.filter(Boolean).join(', ')}
       testID={`calendar-day-${day.day}`}
-      style={[styles.tile, done > 0 && (done === total ? styles.allDone : styles.someDone), today && styles.today, selected && styles.selected]}
+      style={[
+        styles.tile,
+        done > 0 && (done === total ? styles.allDone : styles.someDone),
+        today && styles.today,
+        selected && styles.selected,
+      ]}
       onPress={() => openTab('Calendar', { view: 'day', date: day.day })}
     >
       <Text preset="label" ink={selected ? 'onFill' : today ? 'accent' : 'text'} maxFontSizeMultiplier={1.3}>
         {dayOfMonth(day.day)}
       </Text>
       {note ? (
-        <Text preset="caption" ink={selected ? 'onFill' : holiday ? 'red' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.note}>
+        <Text
+          preset="caption"
+          ink={selected ? 'onFill' : holiday ? 'red' : 'muted'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.note}
+        >
           {note}
         </Text>
       ) : null}

@@ -31,7 +31,15 @@ export function DayTiles({ days, weekdays, blanks = 0, selected }: Props): React
     <View>
       <View style={styles.row} aria-hidden>
         {weekdays.map((weekday) => (
-          <Text key={weekday} preset="caption" ink="muted" centred numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.weekday}>
+          <Text
+            key={weekday}
+            preset="caption"
+            ink="muted"
+            centred
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={styles.weekday}
+          >
             {format.weekday(weekday, weekdays.length > 3 ? 'weekdayNarrow' : 'weekdayShort')}
           </Text>
         ))}
@@ -40,7 +48,13 @@ export function DayTiles({ days, weekdays, blanks = 0, selected }: Props): React
         <View key={row} style={styles.row}>
           {cells.map((day, column) =>
             day ? (
-              <DayTile key={column} day={day} selected={day.day === selected} today={day.day === today} lunar={lunarText(day.day, true)} />
+              <DayTile
+                key={column}
+                day={day}
+                selected={day.day === selected}
+                today={day.day === today}
+                lunar={lunarText(day.day, true)}
+              />
             ) : (
               <View key={column} style={styles.blank} />
             ),

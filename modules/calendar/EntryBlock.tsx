@@ -14,7 +14,14 @@ import type { Entry } from './entries';
 type Props = { entry: Entry; narrow?: boolean; lines?: number; style?: StyleProp<ViewStyle> };
 
 const useStyles = themedStyles(() => ({
-  block: { minHeight: LAYOUT.touch, paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs, borderRadius: RADIUS.input, borderLeftWidth: 4, overflow: 'hidden' },
+  block: {
+    minHeight: LAYOUT.touch,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.input,
+    borderLeftWidth: 4,
+    overflow: 'hidden',
+  },
   narrow: { paddingHorizontal: 2, borderRadius: RADIUS.chip, borderLeftWidth: 2 },
   small: { fontSize: 10, lineHeight: 12 },
   detail: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
@@ -24,12 +31,22 @@ const useStyles = themedStyles(() => ({
 export function EntryBlock({ entry, narrow, lines = 1, style }: Props): ReactElement {
   const styles = useStyles();
   const colour = useTheme().fill[entry.tone];
-  const look = [styles.block, narrow && styles.narrow, { borderLeftColor: colour, backgroundColor: wash(colour, 0.14) }, style];
+  const look = [
+    styles.block,
+    narrow && styles.narrow,
+    { borderLeftColor: colour, backgroundColor: wash(colour, 0.14) },
+    style,
+  ];
   const icon = entry.icon && <Icon name={entry.icon} size={12} ink={entry.tone} />;
   const content = (
     <>
       {narrow && !entry.struck && icon}
-      <Text preset={narrow ? 'caption' : 'label'} numberOfLines={lines} maxFontSizeMultiplier={1.3} style={[narrow && styles.small, entry.struck && styles.struck]}>
+      <Text
+        preset={narrow ? 'caption' : 'label'}
+        numberOfLines={lines}
+        maxFontSizeMultiplier={1.3}
+        style={[narrow && styles.small, entry.struck && styles.struck]}
+      >
         {entry.title}
       </Text>
       {!narrow && (

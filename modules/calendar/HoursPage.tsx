@@ -27,7 +27,15 @@ const styles = StyleSheet.create({
   indented: { marginLeft: GUTTER_WIDTH },
   row: { flexDirection: 'row' },
   grid: { marginTop: SPACE.sm },
-  columns: { position: 'absolute', top: 0, bottom: 0, left: GUTTER_WIDTH, right: 0, flexDirection: 'row', pointerEvents: 'box-none' },
+  columns: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: GUTTER_WIDTH,
+    right: 0,
+    flexDirection: 'row',
+    pointerEvents: 'box-none',
+  },
 });
 
 /** The week, three-day and day pages: columns on an hour grid that opens near now. */
@@ -42,21 +50,33 @@ export function HoursPage({ from, to, days, onTurn }: Props): ReactElement {
   const openNearNow = (): void => {
     if (opened.current) return;
     opened.current = true;
-    scroller.current?.scrollTo({ y: offsetOf(Math.max(0, minutesOf(wallClock().time) - MINUTES_ABOVE_NOW)), animated: false });
+    scroller.current?.scrollTo({
+      y: offsetOf(Math.max(0, minutesOf(wallClock().time) - MINUTES_ABOVE_NOW)),
+      animated: false,
+    });
   };
   const columns = days.length;
   const thisYear = to.slice(0, 4) === today.slice(0, 4);
-  const range = { from: format.date(from, 'short'), to: format.date(to, thisYear ? 'short' : 'shortWithYear') };
+  const range = {
+    from: format.date(from, 'short'),
+    to: format.date(to, thisYear ? 'short' : 'shortWithYear'),
+  };
   return (
     <>
       <Stack gap="xs" style={styles.head}>
         {columns === 1 ? (
-          <Pager title={format.date(from, thisYear ? 'long' : 'full')} line={lunar && t('calendar.lunarDate', { date: lunar })} onTurn={onTurn} />
+          <Pager
+            title={format.date(from, thisYear ? 'long' : 'full')}
+            line={lunar && t('calendar.lunarDate', { date: lunar })}
+            onTurn={onTurn}
+          />
         ) : (
           <Pager title={t('calendar.range', range)} onTurn={onTurn} />
         )}
         <Stack gap="xs" style={columns > 1 && styles.indented}>
-          {columns > 1 && <DayTiles days={days} weekdays={days.map(({ day }) => weekdayOf(day))} selected={today} />}
+          {columns > 1 && (
+            <DayTiles days={days} weekdays={days.map(({ day }) => weekdayOf(day))} selected={today} />
+          )}
           <View style={styles.row}>
             {days.map((day, column) => (
               <AllDayCell key={column} day={day} columns={columns} />

@@ -54,17 +54,32 @@ export function MonthPage({ date, days, onTurn, footer }: Props): ReactElement {
         <Stack>
           <Card style={styles.month}>
             <Pager title={format.date(date, 'month')} onTurn={onTurn} />
-            <DayTiles days={days} weekdays={weekdays} blanks={weekdays.indexOf(weekdayOf(startOfMonth(date)))} selected={date} />
+            <DayTiles
+              days={days}
+              weekdays={weekdays}
+              blanks={weekdays.indexOf(weekdayOf(startOfMonth(date)))}
+              selected={date}
+            />
           </Card>
           <Row>
             <Text preset="subheading" role="heading" aria-level={2} style={styles.heading}>
               {format.date(date, 'long')}
             </Text>
-            <IconButton icon="plus" ink="accent" label={t('calendar.newPlan')} testID="calendar-add" onPress={() => navigate('PlanEditor', { date })} />
+            <IconButton
+              icon="plus"
+              ink="accent"
+              label={t('calendar.newPlan')}
+              testID="calendar-add"
+              onPress={() => navigate('PlanEditor', { date })}
+            />
           </Row>
         </Stack>
       }
-      ListEmptyComponent={<Text preset="small" ink="muted">{t('calendar.nothing')}</Text>}
+      ListEmptyComponent={
+        <Text preset="small" ink="muted">
+          {t('calendar.nothing')}
+        </Text>
+      }
       ListFooterComponent={<>{footer}</>}
     />
   );

@@ -13,7 +13,12 @@ import { useFormat } from '@/stores/locale';
 type Props = { day: Day; count: number; style?: StyleProp<ViewStyle> };
 
 const useStyles = themedStyles((theme) => ({
-  more: { minHeight: LAYOUT.touch, justifyContent: 'center', borderRadius: RADIUS.chip, backgroundColor: theme.raised },
+  more: {
+    minHeight: LAYOUT.touch,
+    justifyContent: 'center',
+    borderRadius: RADIUS.chip,
+    backgroundColor: theme.raised,
+  },
 }));
 
 /** Stands for what found no room. It opens the month page, which lists the whole of its chosen day. */
@@ -22,7 +27,12 @@ export function MoreButton({ day, count, style }: Props): ReactElement {
   const { t } = useTranslation();
   const label = t('calendar.showAll', { date: useFormat().date(day, 'long') });
   return (
-    <Touchable aria-label={label} testID="calendar-more" style={[styles.more, style]} onPress={() => openTab('Calendar', { view: 'month', date: day })}>
+    <Touchable
+      aria-label={label}
+      testID="calendar-more"
+      style={[styles.more, style]}
+      onPress={() => openTab('Calendar', { view: 'month', date: day })}
+    >
       <Text preset="caption" ink="muted" centred numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {t('calendar.more', { number: count })}
       </Text>

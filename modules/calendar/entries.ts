@@ -37,7 +37,8 @@ export function planEntry(plan: Occurrence, { t, format }: Words): Entry {
     state: plan.result ? t(`calendar.${plan.result}`) : undefined,
     struck: plan.result === 'completed',
     testID: 'calendar-plan',
-    open: () => navigate('PlanEditor', { planId: plan.planId, occurrenceDate: plan.occurrenceDate ?? undefined }),
+    open: () =>
+      navigate('PlanEditor', { planId: plan.planId, occurrenceDate: plan.occurrenceDate ?? undefined }),
   };
 }
 
@@ -54,20 +55,23 @@ export const sessionEntry = (session: FocusSession, { t, format }: Words): Entry
 
 /** Holidays and counters. */
 export const dateEntries = ({ holidays, counters }: CalendarDay, { t }: Words): Entry[] => [
-  ...holidays.map(
-    (name): Entry => ({ key: name, title: name, detail: t('calendar.holiday'), tone: 'red', icon: 'flag', testID: 'calendar-holiday' }),
-  ),
-  ...counters.map(
-    (counter): Entry => ({
-      key: counter.id,
-      title: counter.title,
-      detail: t(`counters.types.${counter.type}`),
-      tone: 'accent',
-      icon: 'gift',
-      testID: 'calendar-counter',
-      open: () => navigate('CounterEditor', { counterId: counter.id }),
-    }),
-  ),
+  ...holidays.map((name): Entry => ({
+    key: name,
+    title: name,
+    detail: t('calendar.holiday'),
+    tone: 'red',
+    icon: 'flag',
+    testID: 'calendar-holiday',
+  })),
+  ...counters.map((counter): Entry => ({
+    key: counter.id,
+    title: counter.title,
+    detail: t(`counters.types.${counter.type}`),
+    tone: 'accent',
+    icon: 'gift',
+    testID: 'calendar-counter',
+    open: () => navigate('CounterEditor', { counterId: counter.id }),
+  })),
 ];
 
 export const sortedPlans = (day: CalendarDay): Occurrence[] => [...day.plans].sort(compareOccurrences);

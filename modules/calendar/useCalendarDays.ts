@@ -16,5 +16,10 @@ export function useCalendarDays(from: Day, to: Day): CalendarDay[] {
     if (showing) for (const day of [from, to]) void wantHolidays(region, day.slice(0, 4));
   }, [region, from, to, showing]);
   const years = [...new Set([from.slice(0, 4), to.slice(0, 4)])];
-  return calendarDays(data, years.flatMap((year) => lists[holidayKey(region, year)] ?? []), from, to);
+  return calendarDays(
+    data,
+    years.flatMap((year) => lists[holidayKey(region, year)] ?? []),
+    from,
+    to,
+  );
 }

@@ -12,6 +12,9 @@ export function useLunarText(): (day: Day, short?: boolean) => string | null {
     const lunar = lunarDateOf(day, region);
     if (!lunar) return null;
     const numbers = { month: lunar.month, day: lunar.day };
-    return chineseLunarText(lunar, language, short) ?? t(lunar.leap ? 'calendar.lunarLeap' : 'calendar.lunar', numbers);
+    return (
+      chineseLunarText(lunar, language, short) ??
+      t(lunar.leap ? 'calendar.lunarLeap' : 'calendar.lunar', numbers)
+    );
   };
 }

@@ -27,7 +27,9 @@ export function CounterForm({ counterId = '' }: { counterId?: string }): ReactEl
   const { t } = useTranslation();
   const today = useToday();
   const [stored] = useState(() => getData().counters.get(counterId));
-  const [initial] = useState<Counter>(() => stored ?? { id: newId(), title: '', date: today, type: 'birthday', repeatYearly: true });
+  const [initial] = useState<Counter>(
+    () => stored ?? { id: newId(), title: '', date: today, type: 'birthday', repeatYearly: true },
+  );
   const [draft, setDraft] = useState(initial);
   const [refused, setRefused] = useState(false);
   const release = useLeaveGuard(JSON.stringify(draft) !== JSON.stringify(initial));
@@ -51,7 +53,11 @@ export function CounterForm({ counterId = '' }: { counterId?: string }): ReactEl
 
   return (
     <>
-      <FormHeader title={t(stored ? 'counters.edit' : 'counters.new')} saveTestID="counter-save" onSave={save} />
+      <FormHeader
+        title={t(stored ? 'counters.edit' : 'counters.new')}
+        saveTestID="counter-save"
+        onSave={save}
+      />
       <ScrollBody>
         <TextField
           label={t('counters.titleField')}
@@ -69,14 +75,34 @@ export function CounterForm({ counterId = '' }: { counterId?: string }): ReactEl
                 icon={COUNTER_ICONS[type]}
                 label={t(`counters.types.${type}`)}
                 selected={type === draft.type}
-                onPress={() => change(stored ? { type } : { type, repeatYearly: YEARLY_TYPES.includes(type) })}
+                onPress={() =>
+                  change(stored ? { type } : { type, repeatYearly: YEARLY_TYPES.includes(type) })
+                }
               />
             ))}
           </Row>
-          <ClockInput mode="date" label={t('counters.date')} testID="counter-date" value={draft.date} onChange={(date) => change({ date })} />
-          <SwitchRow title={t('counters.yearly')} on={draft.repeatYearly} onChange={(repeatYearly) => change({ repeatYearly })} />
+          <ClockInput
+            mode="date"
+            label={t('counters.date')}
+            testID="counter-date"
+            value={draft.date}
+            onChange={(date) => change({ date })}
+          />
+          <SwitchRow
+            title={t('counters.yearly')}
+            on={draft.repeatYearly}
+            onChange={(repeatYearly) => change({ repeatYearly })}
+          />
         </Card>
-        {stored && <Button kind="danger" icon="trash-2" label={t('common.delete')} testID="counter-delete" onPress={remove} />}
+        {stored && (
+          <Button
+            kind="danger"
+            icon="trash-2"
+            label={t('common.delete')}
+            testID="counter-delete"
+            onPress={remove}
+          />
+        )}
       </ScrollBody>
     </>
   );

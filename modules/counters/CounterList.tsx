@@ -16,7 +16,10 @@ import { CounterRow } from './CounterRow';
 export function CounterList(): ReactElement {
   const { t } = useTranslation();
   const body = useBodyProps();
-  const countdowns = countdownsOf(useData((data) => data.counters.all()), useToday());
+  const countdowns = countdownsOf(
+    useData((data) => data.counters.all()),
+    useToday(),
+  );
   const empty = (
     <EmptyState icon="gift" title={t('counters.emptyTitle')} line={t('counters.emptyLine')}>
       <Button icon="plus" label={t('counters.new')} onPress={() => navigate('CounterEditor')} />

@@ -19,7 +19,9 @@ export async function request<T>(config: AxiosRequestConfig, answer: z.ZodType<T
   const baseURL = apiUrl();
   if (!baseURL) return { kind: 'noServer' };
   const response = await import('axios')
-    .then(({ default: axios }) => axios.request<unknown>({ baseURL, timeout: TIMEOUT_MS, validateStatus: null, ...config }))
+    .then(({ default: axios }) =>
+      axios.request<unknown>({ baseURL, timeout: TIMEOUT_MS, validateStatus: null, ...config }),
+    )
     .catch(() => null);
   if (!response) return { kind: 'unreachable' };
   if (response.status >= 300) return { kind: 'refused', status: response.status };

@@ -17,20 +17,40 @@ test('pages and their turning', () => {
 });
 
 test('a day holds its plans, finished sessions, counters and holidays', () => {
-  const data = dataWith(aSeries({ title: 'Night shift', date: '2027-01-01', startTime: '22:00', endTime: '06:00' }), {
-    plans: [aPlan({ title: 'Essay', date: '2027-01-13' }), aPlan({ date: '2027-01-13', deleted: true })],
-    focusSessions: [aSession({ localDate: '2027-01-13', localTime: '09:00' }), aSession({ localDate: '2027-01-13', status: 'abandoned' })],
-    counters: [{ id: 'c', title: 'Mia', date: '2001-01-13', type: 'birthday', repeatYearly: true }],
-  });
-  const [day] = calendarDays(data, [{ date: '2027-01-13', name: 'Feast', region: 'US' }], '2027-01-13', '2027-01-14');
+  const data = dataWith(
+    aSeries({ title: 'Night shift', date: '2027-01-01', startTime: '22:00', endTime: '06:00' }),
+    {
+      plans: [aPlan({ title: 'Essay', date: '2027-01-13' }), aPlan({ date: '2027-01-13', deleted: true })],
+      focusSessions: [
+        aSession({ localDate: '2027-01-13', localTime: '09:00' }),
+        aSession({ localDate: '2027-01-13', status: 'abandoned' }),
+      ],
+      counters: [{ id: 'c', title: 'Mia', date: '2001-01-13', type: 'birthday', repeatYearly: true }],
+    },
+  );
+  const [day] = calendarDays(
+    data,
+    [{ date: '2027-01-13', name: 'Feast', region: 'US' }],
+    '2027-01-13',
+    '2027-01-14',
+  );
   expect(day.plans.map((plan) => plan.title).sort()).toEqual(['Essay', 'Night shift']);
   expect(day).toMatchObject({ holidays: ['Feast'], counters: [{ title: 'Mia' }] });
-  expect(blocksOf(day).map(({ start, end }) => [start, end])).toEqual([[0, 360], [1320, 1440], [540, 585]]);
+  expect(blocksOf(day).map(({ start, end }) => [start, end])).toEqual([
+    [0, 360],
+    [1320, 1440],
+    [540, 585],
+  ]);
 });
 
 test('a page reads no plan that is not on it', () => {
   const reads = (others: number) => {
-    const data = dataWith({ plans: [aPlan({ date: '2027-01-13' }), ...Array.from({ length: others }, () => aPlan({ date: '2025-03-01' }))] });
+    const data = dataWith({
+      plans: [
+        aPlan({ date: '2027-01-13' }),
+        ...Array.from({ length: others }, () => aPlan({ date: '2025-03-01' })),
+      ],
+    });
     const lookUps = ['by', 'get', 'all'].map((name) => jest.spyOn(data.plans, name as 'by'));
     calendarDays(data, [], '2027-01-01', '2027-01-31');
     return lookUps.flatMap((spy) => spy.mock.results.flatMap(({ value }) => value)).length;
@@ -39,13 +59,23 @@ test('a page reads no plan that is not on it', () => {
 });
 
 test('blocks never cover one another, and each is drawn or counted', () => {
-  const span = fc.tuple(fc.nat(600), fc.integer({ min: 1, max: 200 })).map(([start, length]) => ({ start, end: start + length }));
+  const span = fc
+    .tuple(fc.nat(600), fc.integer({ min: 1, max: 200 }))
+    .map(([start, length]) => ({ start, end: start + length }));
   fc.assert(
     fc.property(fc.array(span, { maxLength: 30 }), fc.integer({ min: 2, max: 6 }), (spans, most) => {
       const placed = shareWidth(spans, most);
-      expect(placed.reduce((sum, { item }) => sum + ('count' in item ? item.count : 1), 0)).toBe(spans.length);
+      expect(placed.reduce((sum, { item }) => sum + ('count' in item ? item.count : 1), 0)).toBe(
+        spans.length,
+      );
       const clashes = placed.filter((a) =>
-        placed.some((b) => a !== b && a.item.start < b.item.end && b.item.start < a.item.end && (a.lanes !== b.lanes || a.lane === b.lane)),
+        placed.some(
+          (b) =>
+            a !== b &&
+            a.item.start < b.item.end &&
+            b.item.start < a.item.end &&
+            (a.lanes !== b.lanes || a.lane === b.lane),
+        ),
       );
       expect(clashes).toEqual([]);
       expect(placed.every(({ lane, lanes }) => lane < lanes && lanes <= most)).toBe(true);
@@ -61,6 +91,11 @@ test('lunar dates, with leap months, in the regions that share the Chinese calen
   expect(leap).toMatchObject({ month: 6, day: 1, leap: true });
   expect(chineseLunarText(leap, 'zh-Hant', true)).toBe('閏六月');
   expect(chineseLunarText(leap, 'zh-Hans', false)).toBe('闰六月初一');
-  expect(['KR', 'VN', 'US', null].map((region) => lunarDateOf('2027-02-06', region))).toEqual([null, null, null, null]);
+  expect(['KR', 'VN', 'US', null].map((region) => lunarDateOf('2027-02-06', region))).toEqual([
+    null,
+    null,
+    null,
+    null,
+  ]);
   expect(lunarDateOf('2200-01-01', 'CN')).toBeNull();
 });
