@@ -29,6 +29,8 @@ export const planSchema = planDetailsSchema.extend({
   updatedAt: timestamp,
   deleted: z.boolean(),
   deletedAt: timestamp.nullable().default(null),
+  /** The plan whose series this one was split from, so that a streak runs on across the split. */
+  splitFrom: id.optional(),
 });
 export type Plan = z.infer<typeof planSchema>;
 
@@ -74,6 +76,8 @@ export const overrideSchema = z.object({
   state: z.enum(['active', 'skipped', 'deleted']),
   details: planDetailsSchema.partial(),
   doneStepIds: z.array(id),
+  /** Replaces the series' steps on this occurrence. */
+  steps: z.array(stepSchema.pick({ id: true, title: true })).optional(),
 });
 export type Override = z.infer<typeof overrideSchema>;
 

@@ -2,6 +2,7 @@ import {
   addDays,
   addMonths,
   type Day,
+  dayOfMonth,
   daysBetween,
   monthsBetween,
   startOfWeek,
@@ -12,16 +13,21 @@ import type { Repeat } from '@/domain/entities/plans';
 /** A rule repeats in numbered periods. Jumping to one by its number keeps the cost free of the series' age. */
 type Periods = { numberOf(day: Day): number; datesIn(period: number): Day[] };
 
+const goesByMonth = (rule: Repeat): boolean => rule.freq === 'monthly' || rule.freq === 'yearly';
+
+/** In months for a rule that goes by them, and otherwise in days. */
+const periodLength = (rule: Repeat): number =>
+  rule.interval * { daily: 1, weekly: 7, monthly: 1, yearly: 12 }[rule.freq];
+
 function periodsOf(rule: Repeat, start: Day): Periods {
-  if (rule.freq === 'monthly' || rule.freq === 'yearly') {
-    const months = rule.interval * (rule.freq === 'yearly' ? 12 : 1);
+  const length = periodLength(rule);
+  if (goesByMonth(rule)) {
     return {
-      numberOf: (day) => Math.floor(monthsBetween(start, day) / months),
-      datesIn: (period) => [addMonths(start, period * months, rule.monthDay ?? undefined)],
+      numberOf: (day) => Math.floor(monthsBetween(start, day) / length),
+      datesIn: (period) => [addMonths(start, period * length, rule.monthDay ?? undefined)],
     };
   }
   const weekly = rule.freq === 'weekly';
-  const length = rule.interval * (weekly ? 7 : 1);
   const first = weekly ? startOfWeek(start, rule.weekStart) : start;
   const weekdays = rule.byWeekday.length > 0 ? [...new Set(rule.byWeekday)] : [weekdayOf(start)];
   const offsets = weekly ? weekdays.map((day) => (day - rule.weekStart + 7) % 7).sort((a, b) => a - b) : [0];
@@ -69,4 +75,24 @@ export function take<T>(values: Iterable<T>, count: number): T[] {
   const taken: T[] = [];
   for (const value of values) if (taken.push(value) >= count) break;
   return taken;
+}
+
+export const firstDateFrom = (rule: Repeat, start: Day, from: Day = start): Day | null =>
+  datesFrom(rule, start, from).next().value ?? null;
+
+export const fallsOn = (rule: Repeat, start: Day, day: Day): boolean =>
+  firstDateFrom(rule, start, day) === day;
+
+/** A rule and the date from which it counts. */
+export type Schedule = { rule: Repeat; start: Day };
+
+/** The same pattern begun at its first date on or after `from`, which may lie before the old start. */
+export function restartedFrom({ rule, start }: Schedule, from: Day): Schedule {
+  const monthDay = goesByMonth(rule) ? (rule.monthDay ?? dayOfMonth(start)) : null;
+  const length = periodLength(rule);
+  const gap = Math.max(0, monthDay ? monthsBetween(from, start) : daysBetween(from, start));
+  const back = -Math.ceil(gap / length) * length;
+  const base = monthDay ? addMonths(start, back, monthDay) : addDays(start, back);
+  const first = firstDateFrom({ ...rule, monthDay, until: null }, base, from) ?? from;
+  return { rule: { ...rule, monthDay: monthDay === dayOfMonth(first) ? null : monthDay }, start: first };
 }

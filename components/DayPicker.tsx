@@ -1,0 +1,79 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { create } from 'zustand';
+
+import { addDays, type Day } from '@/domain/dates';
+import { useToday } from '@/stores/clock';
+
+import type { MonthPickerProps } from './MonthPicker';
+import { ClockInput } from './ui/ClockInput';
+import { Pill } from './ui/Pill';
+import { Row, Stack } from './ui/Stack';
+
+type Props = {
+  value: Day | null;
+  onChange: (day: Day) => void;
+  /** Adds a "No date" choice. */
+  onClear?: () => void;
+};
+
+const SHORTCUTS = [
+  { days: 0, label: 'dates.today', testID: 'day-today' },
+  { days: 1, label: 'dates.tomorrow', testID: 'day-tomorrow' },
+  { days: 7, label: 'dayPicker.inAWeek', testID: 'day-in-a-week' },
+] as const;
+
+/** Six weeks under a title and the weekdays, held open so that nothing jumps when the month arrives. */
+const MONTH_HEIGHT = 332;
+
+const useLoaded = create<Partial<typeof import('./MonthPicker')>>(() => ({}));
+
+/** A month to pick a day from. Its library loads on first use; failing that, the platform's picker stands in. */
+export function LazyMonth(props: MonthPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { MonthPicker } = useLoaded();
+  const [failed, setFailed] = useState(false);
+  useEffect(() => loadMonth(() => setFailed(true)), []);
+  if (failed) {
+    return (
+      <ClockInput
+        mode="date"
+        label={t('editor.date')}
+        value={props.value ?? today}
+        onChange={props.onChange}
+      />
+    );
+  }
+  return <View style={{ minHeight: MONTH_HEIGHT }}>{MonthPicker && <MonthPicker {...props} />}</View>;
+}
+
+function loadMonth(onFailure: () => void): void {
+  import('./MonthPicker').then(({ MonthPicker }) => useLoaded.setState({ MonthPicker }), onFailure);
+}
+
+/** The near days as pills, over a month. */
+export function DayPicker({ value, onChange, onClear }: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <Stack>
+      <Row wrap role="radiogroup" aria-label={t('editor.date')}>
+        {SHORTCUTS.map(({ days, label, testID }) => (
+          <Pill
+            key={days}
+            label={t(label)}
+            testID={testID}
+            selected={value === addDays(today, days)}
+            onPress={() => onChange(addDays(today, days))}
+          />
+        ))}
+        {onClear && (
+          <Pill label={t('dayPicker.noDate')} testID="day-none" selected={!value} onPress={onClear} />
+        )}
+      </Row>
+      <LazyMonth value={value} onChange={onChange} />
+    </Stack>
+  );
+}
