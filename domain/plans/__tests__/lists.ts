@@ -1,0 +1,29 @@
+import { applyChange } from '@/domain/data/change';
+import { instantOf } from '@/domain/dates';
+import { agendaOf } from '@/domain/plans/agenda';
+import { withCheckIn } from '@/domain/plans/checkIns';
+import { findOccurrence } from '@/domain/plans/occurrences';
+import { testId } from '@/testing/records';
+
+/** A wall clock in 2027, from "01-13" and a time. */
+export const at = (day: string, time = '09:40') => ({ today: `2027-${day}`, time });
+
+export const momentOf = ({ today, time }) => ({ now: instantOf(today, time), newId: testId });
+
+export const refOf = (plan, day?: string) => ({
+  planId: plan.id,
+  occurrenceDate: day ? `2027-${day}` : null,
+});
+
+export const checkIn = (data, ref, result, clock) =>
+  applyChange(data, withCheckIn(data, findOccurrence(data, ref), result, momentOf(clock)));
+
+export const brief = ({ title, date, result }) => [title, date?.slice(5), result].filter(Boolean).join(' ');
+
+/** The agenda's groups that are not empty, as short texts. */
+export const listed = (data, clock) =>
+  Object.fromEntries(
+    Object.entries(agendaOf(data, clock))
+      .filter(([, occurrences]) => occurrences.length > 0)
+      .map(([group, occurrences]) => [group, occurrences.map(brief)]),
+  );
