@@ -2,9 +2,11 @@ import type { Change } from '@/domain/data/change';
 import type { CheckInResult } from '@/domain/entities/plans';
 import { withCheckIn } from '@/domain/plans/checkIns';
 import { findOccurrence, type OccurrenceRef } from '@/domain/plans/occurrences';
+import { t } from '@/services/i18n';
 import { thisMoment } from '@/services/ids';
 
 import { commit, getData } from './data';
+import { offerUndo } from './undo';
 
 /** Sets an occurrence's check-in, or clears it with null. Returns the change that undoes it. */
 export function setCheckIn(ref: OccurrenceRef, result: CheckInResult | null): Change {
@@ -12,4 +14,12 @@ export function setCheckIn(ref: OccurrenceRef, result: CheckInResult | null): Ch
   const occurrence = findOccurrence(data, ref);
   if (!occurrence || occurrence.result === result) return {};
   return commit(withCheckIn(data, occurrence, result, thisMoment()));
+}
+
+/** A tap on ✓ or ✗: it sets that result, replaces the other, or clears the same. Undo is offered. */
+export function toggleCheckIn(ref: OccurrenceRef, tapped: CheckInResult): void {
+  const occurrence = findOccurrence(getData(), ref);
+  if (!occurrence) return;
+  const result = occurrence.result === tapped ? null : tapped;
+  offerUndo(t(`checkIn.toast.${result ?? 'cleared'}`, { title: occurrence.title }), setCheckIn(ref, result));
 }

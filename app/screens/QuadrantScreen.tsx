@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/ui/Screen';
+import { PRIORITIES } from '@/domain/entities/plans';
+import type { ScreenProps } from '@/hooks/navigation';
+import { PlanSheets } from '@/modules/plans/PlanSheets';
+import { QuadrantList } from '@/modules/plans/QuadrantList';
 
-export function QuadrantScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+export function QuadrantScreen({ route }: ScreenProps<'Quadrant'>): ReactElement {
+  return (
+    <Screen>
+      <QuadrantList priority={PRIORITIES.find((each) => each === route.params?.priority) ?? 1} />
+      <PlanSheets />
+    </Screen>
+  );
 }

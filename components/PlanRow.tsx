@@ -1,0 +1,109 @@
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LAYOUT, SPACE } from '@/constants/spacing';
+import { PRIORITY_TONES } from '@/constants/theme';
+import { isOpen } from '@/domain/plans/missed';
+import { isOverdue, type Occurrence } from '@/domain/plans/occurrences';
+import { isSameOccurrence } from '@/domain/plans/sameOccurrence';
+import { focusOn } from '@/hooks/focusOn';
+import { openPlan } from '@/hooks/openPlan';
+import { useTheme } from '@/hooks/useTheme';
+import { useClock } from '@/stores/clock';
+import { unskipOccurrence } from '@/stores/planEdits';
+
+import { CheckInButtons } from './CheckInButtons';
+import { PlanFacts } from './PlanFacts';
+import { PlanTitle } from './PlanTitle';
+import { RescheduleSheet } from './RescheduleSheet';
+import { RowAction } from './RowAction';
+import { useCardStyles } from './ui/Card';
+import { IconButton } from './ui/IconButton';
+import { Row } from './ui/Stack';
+import { Touchable } from './ui/Touchable';
+
+type Props = {
+  occurrence: Occurrence;
+  /** Says the date too, for a list that is not by day. */
+  withDay?: boolean;
+  /** Further actions, beside Reschedule. */
+  children?: ReactNode;
+};
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden', paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
+  stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
+  main: { flexDirection: 'row', alignItems: 'center' },
+  opener: { flex: 1, minHeight: LAYOUT.touch, paddingVertical: 10, gap: SPACE.xs, justifyContent: 'center' },
+  absent: { width: LAYOUT.touch },
+  actions: { marginTop: -10, rowGap: 0 },
+});
+
+function PlanCard({ occurrence, withDay = false, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const card = useCardStyles();
+  const stripe = useTheme().fill[PRIORITY_TONES[occurrence.priority]];
+  const overdue = useClock((clock) => isOverdue(occurrence, clock));
+  // Reschedule outlasts a check-in made here, so that the row keeps its height under the finger.
+  const [wasOverdue, setWasOverdue] = useState(overdue);
+  if (wasOverdue !== overdue && !occurrence.result) setWasOverdue(overdue);
+  const [rescheduling, setRescheduling] = useState(false);
+  const { title, skipped, result } = occurrence;
+  return (
+    <View testID="plan-row" style={[card.surface, styles.card]}>
+      <View style={[styles.stripe, { backgroundColor: stripe }]} />
+      <View style={styles.main}>
+        <Touchable testID="plan-open" style={styles.opener} onPress={() => openPlan(occurrence)}>
+          <PlanTitle occurrence={occurrence} preset="strong" lines={3} />
+          <PlanFacts occurrence={occurrence} overdue={overdue} withDay={withDay} />
+        </Touchable>
+        {isOpen(occurrence) ? (
+          <IconButton
+            bare
+            icon="play"
+            ink="accent"
+            label={t('planRow.startFocus', { title })}
+            testID="plan-focus"
+            onPress={() => focusOn(occurrence)}
+          />
+        ) : (
+          <View style={styles.absent} />
+        )}
+        {skipped && !result ? (
+          <IconButton
+            bare
+            icon="rotate-ccw"
+            ink="accent"
+            label={t('planRow.unskip')}
+            testID="plan-unskip"
+            onPress={() => unskipOccurrence(occurrence)}
+          />
+        ) : (
+          <CheckInButtons occurrence={occurrence} />
+        )}
+      </View>
+      {wasOverdue || children ? (
+        <Row wrap style={styles.actions}>
+          <RowAction
+            icon="calendar"
+            tone="amber"
+            label={t('planRow.reschedule')}
+            testID="plan-reschedule"
+            disabled={!overdue}
+            onPress={() => setRescheduling(true)}
+          />
+          {children}
+        </Row>
+      ) : null}
+      {rescheduling && <RescheduleSheet occurrence={occurrence} onClose={() => setRescheduling(false)} />}
+    </View>
+  );
+}
+
+/** The full-width row of an occurrence. It is drawn again only when that occurrence differs. */
+export const PlanRow = memo(
+  PlanCard,
+  (a, b) =>
+    a.withDay === b.withDay && a.children === b.children && isSameOccurrence(a.occurrence, b.occurrence),
+);

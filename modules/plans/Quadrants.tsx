@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { LAYOUT, SPACE } from '@/constants/spacing';
+import { useClearance } from '@/hooks/useClearance';
+
+import { QuadrantCell } from './QuadrantCell';
+
+const NARROW_BELOW = 380;
+const SHORT_BELOW = 660;
+const SHORTEST_ROW = 68;
+/** The header, the switcher and the two cells' own heads. */
+const ABOVE_ROWS = 220;
+
+const styles = StyleSheet.create({
+  grid: { flex: 1, gap: SPACE.sm, paddingHorizontal: LAYOUT.gutter },
+  narrow: { paddingHorizontal: SPACE.sm },
+  half: { flex: 1, flexDirection: 'row', gap: SPACE.sm },
+});
+
+export function Quadrants(): ReactElement {
+  const { width, height, fontScale } = useWindowDimensions();
+  const { band, content } = useClearance();
+  // A short window cannot spare the band of "+": the grid runs under it, and the lists' ends clear it instead.
+  const marginBottom = height < SHORT_BELOW ? band : content;
+  const endRoom = content - marginBottom;
+  const cell = {
+    narrow: width / fontScale < NARROW_BELOW,
+    rows: Math.max(2, Math.ceil((height - marginBottom - ABOVE_ROWS) / 2 / SHORTEST_ROW)),
+  };
+  return (
+    <View style={[styles.grid, width < 360 && styles.narrow, { marginBottom }]}>
+      <View style={styles.half}>
+        <QuadrantCell priority={1} {...cell} />
+        <QuadrantCell priority={2} {...cell} />
+      </View>
+      <View style={styles.half}>
+        <QuadrantCell priority={3} {...cell} endRoom={endRoom} />
+        <QuadrantCell priority={4} {...cell} endRoom={endRoom} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,103 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/constants/spacing';
+import { wash } from '@/constants/theme';
+import type { Occurrence } from '@/domain/plans/occurrences';
+import { themedStyles } from '@/hooks/useTheme';
+import { haptic } from '@/services/haptics';
+import { toggleCheckIn } from '@/stores/checkIns';
+import { deletePlan } from '@/stores/planEdits';
+
+const START = 20;
+const COMMIT = 80;
+const REACH = 140;
+const RETURN = { damping: 20, stiffness: 150, mass: 1, overshootClamping: true };
+
+const useStyles = themedStyles((theme) => ({
+  under: { ...StyleSheet.absoluteFill, flexDirection: 'row', borderRadius: RADIUS.card, overflow: 'hidden' },
+  side: { flex: 1, paddingHorizontal: SPACE.lg },
+  complete: { backgroundColor: wash(theme.fill.green) },
+  delete: { backgroundColor: wash(theme.fill.red), justifyContent: 'flex-end' },
+  // The card is translucent in the dark, and what lies under it must not show through.
+  cover: { backgroundColor: theme.canvas, borderRadius: RADIUS.card },
+}));
+
+function Underside({ completed }: { completed: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.under}>
+      <Row style={[styles.side, styles.complete]}>
+        <Icon name={completed ? 'rotate-ccw' : 'check'} ink="green" />
+        <Text preset="chip" ink="green">
+          {t(completed ? 'common.undo' : 'checkIn.completed')}
+        </Text>
+      </Row>
+      <Row style={[styles.side, styles.delete]}>
+        <Text preset="chip" ink="red">
+          {t('common.delete')}
+        </Text>
+        <Icon name="trash-2" ink="red" />
+      </Row>
+    </View>
+  );
+}
+
+/** A swipe to the right completes the plan, and one to the left deletes it. */
+export function SwipeRow({
+  occurrence,
+  children,
+}: {
+  occurrence: Occurrence;
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  const offset = useSharedValue(0);
+  const [swiping, setSwiping] = useState(false);
+  const moved = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  const commit = (rightwards: boolean): void => {
+    haptic('medium');
+    if (rightwards) toggleCheckIn(occurrence, 'completed');
+    else void deletePlan(occurrence);
+  };
+  const pan = Gesture.Pan()
+    .withTestId(`swipe-${occurrence.key}`)
+    .activeOffsetX([-START, START])
+    .failOffsetY([-START, START])
+    .onStart(() => {
+      'worklet';
+      scheduleOnRN(setSwiping, true);
+    })
+    .onUpdate(({ translationX }) => {
+      'worklet';
+      offset.set(Math.max(-REACH, Math.min(REACH, translationX)));
+    })
+    .onEnd(({ translationX }, released) => {
+      'worklet';
+      if (released && Math.abs(translationX) >= COMMIT) scheduleOnRN(commit, translationX > 0);
+      offset.set(
+        withSpring(0, RETURN, (finished) => {
+          'worklet';
+          if (finished) scheduleOnRN(setSwiping, false);
+        }),
+      );
+    });
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false}>
+        {swiping && <Underside completed={occurrence.result === 'completed'} />}
+        <Animated.View style={[swiping && styles.cover, moved]}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
