@@ -1,0 +1,94 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { triesLeft } from '@/domain/lock/tries';
+import { haptic } from '@/services/haptics';
+import { useDeviceChecks, useLockType } from '@/stores/deviceChecks';
+import { useLock } from '@/stores/lock';
+import { tryPattern, tryPin, tryRecoveryCode } from '@/stores/lockSecrets';
+
+import { Block } from './Block';
+import { DeviceCheckButton } from './DeviceCheckButton';
+import { LockPanel } from './LockPanel';
+import { PatternPad } from './PatternPad';
+import { PinSetup } from './PinSetup';
+import { SecretField } from './SecretField';
+
+type Way = 'usual' | 'pin' | 'forgot' | 'newPin';
+
+/** Asks for the lock that is set, with its PIN and then "Forgot PIN" as the ways round. */
+export function Challenge({ title, onPass }: { title: string; onPass: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const lock = useLock();
+  const usual = useLockType();
+  const hasPasscode = useDeviceChecks((checks) => checks.passcode);
+  const [way, setWay] = useState<Way>('usual');
+  const [refusedAt, setRefusedAt] = useState<Way | null>(null);
+
+  const blocked = lock.blockedUntil > 0;
+  const refused = refusedAt === way && lock.wrongTries > 0 && !blocked;
+  const entry = { blocked, error: refused ? t('lock.wrong', { count: triesLeft(lock) }) : null };
+  const pass = way === 'forgot' ? () => setWay('newPin') : onPass;
+  const judge = (passed: boolean): void => {
+    haptic(passed ? 'success' : 'medium');
+    if (passed) pass();
+    else setRefusedAt(way);
+  };
+
+  if (way === 'newPin') return <PinSetup onDone={onPass} />;
+  if (way === 'forgot') {
+    return (
+      <LockPanel key={way} icon="key" title={t('lock.forgot')} line={t('lock.forgotLine')}>
+        {blocked && <Block />}
+        <SecretField
+          {...entry}
+          kind="code"
+          action={t('lock.continue')}
+          onSubmit={(code) => judge(tryRecoveryCode(code))}
+        />
+        {lock.acceptsPasscode && hasPasscode && !blocked && (
+          <DeviceCheckButton check="passcode" onPass={pass} />
+        )}
+        <Button
+          kind="plain"
+          small
+          label={t('lock.usePin')}
+          testID="lock-use-pin"
+          onPress={() => setWay('pin')}
+        />
+      </LockPanel>
+    );
+  }
+  const type = way === 'pin' ? 'pin' : usual;
+  const action = t('lock.unlock');
+  return (
+    <LockPanel icon="lock" title={title}>
+      {blocked && <Block />}
+      {type === 'biometric' && !blocked && <DeviceCheckButton check="biometrics" onPass={pass} />}
+      {type === 'gesture' && (
+        <PatternPad {...entry} action={action} onSubmit={(pattern) => judge(tryPattern(pattern))} />
+      )}
+      {type === 'pin' ? (
+        <>
+          <SecretField {...entry} kind="pin" action={action} onSubmit={(pin) => judge(tryPin(pin))} />
+          <Button
+            kind="plain"
+            small
+            label={t('lock.forgot')}
+            testID="lock-forgot"
+            onPress={() => setWay('forgot')}
+          />
+        </>
+      ) : (
+        <Button
+          kind="plain"
+          small
+          label={t('lock.usePin')}
+          testID="lock-use-pin"
+          onPress={() => setWay('pin')}
+        />
+      )}
+    </LockPanel>
+  );
+}

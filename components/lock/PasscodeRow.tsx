@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SwitchRow } from '@/components/ui/ListRow';
+import { useDeviceChecks } from '@/stores/deviceChecks';
+
+export function PasscodeRow(props: { on: boolean; onChange: (on: boolean) => void }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!useDeviceChecks((checks) => checks.passcode)) return null;
+  return (
+    <SwitchRow
+      icon="smartphone"
+      title={t('lock.acceptPasscode')}
+      line={t('lock.acceptPasscodeLine')}
+      testID="lock-accept-passcode"
+      {...props}
+    />
+  );
+}

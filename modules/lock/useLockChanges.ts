@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LockType } from '@/domain/entities/lock';
+import { hasLock } from '@/domain/lock/lockType';
+import { requirePremium } from '@/hooks/requirePremium';
+import { showToast } from '@/services/toast';
+import { updateDevice } from '@/stores/data';
+import { confirm } from '@/stores/dialog';
+import { askForLock, useLock } from '@/stores/lock';
+import { removeLock, switchLockTo, tryDeviceCheck } from '@/stores/lockSecrets';
+
+export type LockChoice = Exclude<LockType, 'none'>;
+
+/** The entry under way. A first PIN can be on the way to another kind of lock. */
+type Step = { enter: 'pin' | 'pattern'; towards?: LockChoice };
+
+export type LockChanges = {
+  step: Step | null;
+  finishStep(): void;
+  cancelStep(): void;
+  choose(type: LockChoice): Promise<void>;
+  changePin(): Promise<void>;
+  acceptPasscode(on: boolean): Promise<void>;
+  remove(): Promise<void>;
+};
+
+/** Every change to the lock. Each asks for the present lock first. */
+export function useLockChanges(): LockChanges {
+  const { t } = useTranslation();
+  const lock = useLock();
+  const [step, setStep] = useState<Step | null>(null);
+
+  const saved = (): void => showToast({ message: t('lock.saved') });
+  const switchTo = async (type: LockChoice): Promise<void> => {
+    if (type === 'gesture') return setStep({ enter: 'pattern' });
+    if (type === 'biometric' && !(await tryDeviceCheck('biometrics'))) return;
+    switchLockTo(type);
+    saved();
+  };
+  const changePin = async (): Promise<void> => {
+    if (await askForLock()) setStep({ enter: 'pin' });
+  };
+
+  return {
+    step,
+    changePin,
+    cancelStep: () => setStep(null),
+    finishStep() {
+      setStep(null);
+      if (step?.towards) void switchTo(step.towards);
+      else saved();
+    },
+    async choose(type) {
+      if (type !== 'pin' && !requirePremium()) return;
+      if (!hasLock(lock)) setStep({ enter: 'pin', towards: type });
+      else if (type === 'pin' && lock.lockType === 'pin') await changePin();
+      else if (await askForLock()) await switchTo(type);
+    },
+    async acceptPasscode(acceptsPasscode) {
+      if (await askForLock()) updateDevice('lock', { acceptsPasscode });
+    },
+    async remove() {
+      const question = { title: t('lock.removeTitle'), message: t('lock.removeMessage') };
+      if (!(await askForLock()) || !(await confirm({ ...question, label: t('lock.remove'), danger: true })))
+        return;
+      removeLock();
+      showToast({ message: t('lock.removed') });
+    },
+  };
+}
