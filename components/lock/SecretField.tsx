@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
@@ -47,7 +47,7 @@ type Props = {
 export function SecretField({ kind, action, error, blocked = false, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
   const { label, incomplete, tidy, isComplete, input } = KINDS[kind];
-  const field = useRef<TextInput>(null);
+  const field = useRef<ComponentRef<typeof TextField>>(null);
   const [text, setText] = useState('');
   const [shown, setShown] = useState<'incomplete' | 'error' | null>('error');
   useEffect(() => {
@@ -74,13 +74,13 @@ export function SecretField({ kind, action, error, blocked = false, onSubmit }: 
         autoCorrect={false}
         editable={!blocked}
         aria-disabled={blocked}
-        submitBehavior="submit"
         style={[styles[kind], blocked && styles.blocked]}
         onChangeText={(typed) => {
           setText(tidy(typed));
           setShown(null);
         }}
         onSubmitEditing={submit}
+        // Its successor, submitBehavior, does nothing in a browser.
         blurOnSubmit={false}
       />
       <Button label={action} testID={`${kind}-submit`} disabled={blocked} onPress={submit} />

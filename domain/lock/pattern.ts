@@ -19,8 +19,9 @@ export const dotAt = ({ x, y }: Point): number | undefined =>
 /** A dot that the line crosses is joined too, so that a fast stroke and a slow one give the same pattern. */
 export function withDot(pattern: Pattern, dot: number | undefined): Pattern {
   if (dot === undefined || pattern.includes(dot)) return pattern;
-  if (pattern.length === 0) return [dot];
-  const [from, to] = [pattern[pattern.length - 1], dot].map(centreOf);
+  const last = pattern.at(-1);
+  if (last === undefined) return [dot];
+  const [from, to] = [centreOf(last), centreOf(dot)];
   const crossed = dotAt({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
   return crossed === undefined || pattern.includes(crossed) ? [...pattern, dot] : [...pattern, crossed, dot];
 }

@@ -38,6 +38,6 @@ export const hashSecret = (secret: string, salt: string): string =>
   [ROUNDS, salt, derive(secret, salt, ROUNDS)].join(':');
 
 export function matchesHash(secret: string, hash: string): boolean {
-  const parts = /^(\d{1,6}):([^:]+):(\w+)$/.exec(hash);
-  return parts !== null && derive(secret, parts[2], Number(parts[1])) === parts[3];
+  const [, rounds, salt, key] = /^(\d{1,6}):([^:]+):(\w+)$/.exec(hash) ?? [];
+  return salt !== undefined && derive(secret, salt, Number(rounds)) === key;
 }
