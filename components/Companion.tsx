@@ -12,7 +12,13 @@ import { Sway } from './ui/Sway';
 
 const FIGURES = { fox: Fox, owl: Owl, sprout: Sprout };
 
-const BOB_MS: Record<Pose, number> = { idle: 1600, focusing: 2400, paused: 2000, resting: 2800, finished: 500 };
+const BOB_MS: Record<Pose, number> = {
+  idle: 1600,
+  focusing: 2400,
+  paused: 2000,
+  resting: 2800,
+  finished: 500,
+};
 
 type Props = {
   pose: Pose;
@@ -27,7 +33,13 @@ export function Companion({ pose, id, size = 120, still }: Props): ReactElement 
   const chosen = companionFor(useSetting('focus').companion);
   const Figure = FIGURES[id ?? chosen];
   return (
-    <Sway aria-hidden y={-size / 30} ms={BOB_MS[pose]} still={still} testID={`companion-${id ?? chosen}-${pose}`}>
+    <Sway
+      aria-hidden
+      y={-size / 30}
+      ms={BOB_MS[pose]}
+      still={still}
+      testID={`companion-${id ?? chosen}-${pose}`}
+    >
       <Svg width={size} height={size} viewBox="0 0 120 120">
         <Ellipse cx={60} cy={113} rx={33} ry={4.5} fill="#000000" opacity={0.16} />
         <Figure pose={pose} />

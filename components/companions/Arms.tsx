@@ -9,7 +9,12 @@ function Book(): ReactElement {
       <Path d="M38 85Q51 82 60 89Q69 82 82 85V92H38Z" fill="#FFFBF2" />
       <Path d="M35 88Q50 86 60 92V112Q50 106 37 108Q35 108 35 106Z" fill="#6366F1" />
       <Path d="M85 88Q70 86 60 92V112Q70 106 83 108Q85 108 85 106Z" fill="#4F46E5" />
-      <Path d="M66 97Q71 94.4 77 94.4M66 101.500Q69 100 73 99.4" stroke="#C7D2FE" strokeWidth={1.6} {...PEN} />
+      <Path
+        d="M66 97Q71 94.4 77 94.4M66 101.500Q69 100 73 99.4"
+        stroke="#C7D2FE"
+        strokeWidth={1.6}
+        {...PEN}
+      />
     </>
   );
 }
@@ -30,7 +35,10 @@ function Mug(): ReactElement {
 function Blanket(): ReactElement {
   return (
     <>
-      <Path d="M30 92Q60 82 90 92Q97 103 93 110Q92 113 86 113H34Q28 113 27 110Q23 103 30 92Z" fill="#6366F1" />
+      <Path
+        d="M30 92Q60 82 90 92Q97 103 93 110Q92 113 86 113H34Q28 113 27 110Q23 103 30 92Z"
+        fill="#6366F1"
+      />
       <Path d="M30 92Q60 82 90 92" stroke="#C7D2FE" strokeWidth={6} {...PEN} />
       {[36, 48, 60, 72, 84].map((x, index) => (
         <Circle key={x} cx={x} cy={index % 2 ? 100 : 106} r={1.8} fill="#FDE68A" />

@@ -35,7 +35,10 @@ export function Fox({ pose }: Posed): ReactElement {
           <Ear pose={pose} />
         </G>
         <Path d="M60 25Q88 25 93 51L100 59L94 61Q88 80 60 80T26 61L20 59L27 51Q32 25 60 25Z" fill={FUR} />
-        <Path d="M20 59Q34 49 46 53Q55 56 60 62Q65 56 74 53Q86 49 100 59L94 62Q88 80 60 80T26 62Z" fill={CREAM} />
+        <Path
+          d="M20 59Q34 49 46 53Q55 56 60 62Q65 56 74 53Q86 49 100 59L94 62Q88 80 60 80T26 62Z"
+          fill={CREAM}
+        />
         <Ellipse cx={47} cy={42} rx={3} ry={1.8} fill={CREAM} />
         <Ellipse cx={73} cy={42} rx={3} ry={1.8} fill={CREAM} />
         <Eyes pose={pose} y={55} apart={15} />

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { openTimer } from '@/hooks/focusOn';
+
+import { LiveDial } from '../Dial';
+import { useDialSize } from '../useDialSize';
+
+/** The header, this card's other parts, the set-up under it and the tab bar. */
+const RESERVED_HEIGHT = 600;
+
+export function RunningCard({ planTitle }: { planTitle: string | null }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <LiveDial size={useDialSize(RESERVED_HEIGHT)} testID="focus-running-time" />
+      {planTitle ? (
+        <Text preset="strong" centred numberOfLines={1}>
+          {planTitle}
+        </Text>
+      ) : null}
+      <Button icon="maximize-2" label={t('focus.running.open')} testID="focus-running" onPress={openTimer} />
+    </Card>
+  );
+}

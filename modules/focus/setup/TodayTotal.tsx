@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { LAYOUT, RADIUS, SPACE } from '@/constants/spacing';
+import { focusSecondsBetween } from '@/domain/stats/totals';
+import { navigate } from '@/hooks/navigation';
+import { useData } from '@/hooks/useData';
+import { themedStyles } from '@/hooks/useTheme';
+import { useToday } from '@/stores/clock';
+import { useFormat } from '@/stores/locale';
+
+const useStyles = themedStyles((theme) => ({
+  capsule: {
+    minHeight: LAYOUT.touch,
+    maxWidth: '55%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.sm,
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: theme.border,
+    backgroundColor: theme.surface,
+  },
+  label: { flexShrink: 1 },
+}));
+
+/** Today's focus, which leads to the statistics. */
+export function TodayTotal(): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const time = format.duration(useData((data) => focusSecondsBetween(data, today, today)));
+  return (
+    <Touchable
+      aria-label={t('focus.todayLabel', { time })}
+      testID="focus-today"
+      style={styles.capsule}
+      onPress={() => navigate('Stats')}
+    >
+      <Icon name="bar-chart-2" size={16} ink="accent" />
+      <Text preset="label" maxFontSizeMultiplier={1.3} style={styles.label}>
+        {t('focus.today', { time })}
+      </Text>
+      <Icon name="chevron-right" size={16} ink="muted" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
+import { LAYOUT, SPACE } from '@/constants/spacing';
+
+import { endAndShowSummary } from '../summary';
+import { useMainControl } from '../useMainControl';
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch', paddingHorizontal: LAYOUT.gutter, paddingTop: SPACE.md },
+  main: { flex: 2 },
+  end: { flex: 1, paddingHorizontal: SPACE.sm },
+});
+
+export function Controls(): ReactElement {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const { command, ...main } = useMainControl();
+  return (
+    <Row gap="md" style={[styles.row, { paddingBottom: bottom + SPACE.lg }]}>
+      <Button {...main} testID={`timer-${command}`} style={styles.main} />
+      <Button
+        kind="secondary"
+        icon="square"
+        label={t('timer.end')}
+        feel="success"
+        testID="timer-end"
+        style={styles.end}
+        onPress={endAndShowSummary}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,21 @@
+import { useSyncExternalStore } from 'react';
+
+import { type TimerView, viewTimer } from '@/domain/focus/view';
+import { useData } from '@/hooks/useData';
+import { useShowing } from '@/hooks/useShowing';
+import { timerOf, useTimerClock } from '@/stores/timer';
+
+const asleep = () => (): void => undefined;
+
+/**
+ * One value of the running session, so that a tick renders only what it changes. A screen that is not showing
+ * sleeps through the ticks.
+ */
+export function useTimerView<V extends string | number>(select: (view: TimerView) => V): V | undefined {
+  const timer = useData(timerOf);
+  const showing = useShowing();
+  return useSyncExternalStore(
+    showing ? useTimerClock.subscribe : asleep,
+    () => timer && select(viewTimer(timer, useTimerClock.getState().reading?.wall ?? timer.asOf)),
+  );
+}

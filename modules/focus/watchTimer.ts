@@ -1,0 +1,67 @@
+import { SECOND } from '@/domain/dates';
+import { timerAlerts } from '@/domain/focus/alerts';
+import { advance, hasRunOut } from '@/domain/focus/timer';
+import { untilNextSecond } from '@/domain/focus/view';
+import { isForeground, onBackground, onForeground } from '@/services/appState';
+import { playChime } from '@/services/chime';
+import { haptic } from '@/services/haptics';
+import { onTablesChange } from '@/stores/data';
+import { checkpointTimer, getTimer, readTimerClock } from '@/stores/timer';
+
+import { endAndOfferSummary, endAndShowSummary } from './summary';
+
+/** A chime later than this, as after a laptop's sleep, would mark nothing. */
+const LATEST_CHIME = 3 * SECOND;
+
+/**
+ * Looks at the clock whenever the digits change, in the foreground only. The background has its notifications,
+ * and a session that runs out there is saved, with its true end, at the next look.
+ */
+export function watchTimer(): () => void {
+  let timeout: ReturnType<typeof setTimeout> | undefined;
+  /** Null until the app has seen the session running, so a phase that ended unseen never rings. */
+  let watched: { nextAlert: number } | null = null;
+  let looking = false;
+
+  function follow(): void {
+    const now = readTimerClock();
+    const timer = getTimer();
+    const before = watched;
+    watched = null;
+    if (!timer) return;
+    if (before && now >= before.nextAlert && now - before.nextAlert <= LATEST_CHIME) {
+      playChime();
+      haptic('success');
+    }
+    const state = advance(timer, now);
+    if (hasRunOut(state)) return before ? endAndOfferSummary() : endAndShowSummary();
+    if (state.phase !== timer.phase || state.rounds !== timer.rounds) checkpointTimer();
+    watched = { nextAlert: timerAlerts(state, now)[0]?.at ?? Infinity };
+    timeout = setTimeout(look, untilNextSecond(state, now));
+  }
+
+  function look(): void {
+    // What a look stores comes back here as a change of the timer.
+    if (looking || !isForeground()) return;
+    clearTimeout(timeout);
+    looking = true;
+    try {
+      follow();
+    } finally {
+      looking = false;
+    }
+  }
+
+  function leave(): void {
+    clearTimeout(timeout);
+    if (watched) checkpointTimer();
+    watched = null;
+  }
+
+  look();
+  const subscriptions = [onTablesChange(['timers'], look), onForeground(look), onBackground(leave)];
+  return () => {
+    clearTimeout(timeout);
+    for (const stop of subscriptions) stop();
+  };
+}
