@@ -8,6 +8,7 @@ const isTimerRoute = ({ name }: { name: string }): boolean => name === 'Timer' |
 /** Shows a session in place of the Timer, so that going back does not lead to a timer that is gone. */
 function showSummary(sessionId: string): void {
   const state = navigationRef.getRootState();
+  if (!state) return;
   const routes = [
     ...state.routes.filter((route) => !isTimerRoute(route)),
     { key: `Session-${sessionId}`, name: 'Session', params: { sessionId } },
@@ -23,7 +24,7 @@ export function endAndShowSummary(): void {
 
 /** Saves a session that ran out while the app was in use. Someone at work on another screen is not pulled away. */
 export function endAndOfferSummary(): void {
-  const front = navigationRef.getRootState().routes.at(-1);
+  const front = navigationRef.getRootState()?.routes.at(-1);
   if (!front || front.name === 'Tabs' || isTimerRoute(front)) return endAndShowSummary();
   const session = endTimer();
   if (!session) return;

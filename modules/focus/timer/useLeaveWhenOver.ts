@@ -13,7 +13,7 @@ export function useLeaveWhenOver(running: boolean): void {
     if (!stranded) return undefined;
     // On a cold start, navigation is ready only after the first screen's effects.
     const timeout = setTimeout(() => {
-      if (navigationRef.getRootState().routes.at(-2)?.name === 'Session') goBack();
+      if (navigationRef.getRootState()?.routes.at(-2)?.name === 'Session') goBack();
       else openTab('Focus');
     }, 0);
     return () => clearTimeout(timeout);
