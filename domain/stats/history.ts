@@ -1,7 +1,8 @@
 import type { Data } from '@/domain/data/data';
 import { addDays, type Day, eachDay, SECOND, toTimestamp } from '@/domain/dates';
 import type { FocusSession } from '@/domain/entities/focus';
-import type { Occurrence } from '@/domain/plans/occurrences';
+import { NO_PLAN, type PlanLink } from '@/domain/focus/timer';
+import { findOccurrence, type Occurrence } from '@/domain/plans/occurrences';
 import { compareText } from '@/domain/text';
 
 import type { Period } from './periods';
@@ -33,11 +34,16 @@ export const lastHistoryDay = (data: Data, today: Day): Day =>
 
 export type SessionEdit = Partial<Omit<FocusSession, 'id'>>;
 
-export const linkTo = (occurrence: Occurrence | null): SessionEdit => ({
-  planId: occurrence?.planId ?? null,
-  occurrenceDate: occurrence?.occurrenceDate ?? null,
-  planTitle: occurrence?.title ?? null,
-});
+export const linkTo = (occurrence: Occurrence | null): PlanLink =>
+  occurrence
+    ? { planId: occurrence.planId, occurrenceDate: occurrence.occurrenceDate, planTitle: occurrence.title }
+    : NO_PLAN;
+
+/** Null where there is nothing to check in: no plan, a deleted one, or a series with no occurrence named. */
+export function occurrenceOfSession(data: Data, { planId, occurrenceDate }: FocusSession): Occurrence | null {
+  const occurrence = planId ? findOccurrence(data, { planId, occurrenceDate }) : null;
+  return occurrence?.plan.repeatRuleId && !occurrenceDate ? null : occurrence;
+}
 
 /** The most whole minutes that are less than the session's focus time. Under 1, it cannot be shortened. */
 export const longestShortening = (session: FocusSession): number => Math.ceil(session.focusSeconds / 60) - 1;

@@ -39,7 +39,12 @@ function weekPattern(data: Data, { from, to }: Period): WeekPattern {
     .flatMap((day) => data.checkIns.by('date', day))
     .filter((checkIn) => data.plans.get(checkIn.planId)?.deleted === false);
   const completed = checkIns.filter((checkIn) => checkIn.result === 'completed').length;
-  return { from, seconds: focusSecondsBetween(data, from, to), completed, failed: checkIns.length - completed };
+  return {
+    from,
+    seconds: focusSecondsBetween(data, from, to),
+    completed,
+    failed: checkIns.length - completed,
+  };
 }
 
 /** Habits over the twelve weeks that end with the week of `lastDay`. */
@@ -54,6 +59,8 @@ export function patternsUpTo(data: Data, lastDay: Day, weekStart: number): Patte
     byWeekday: Array.from({ length: 7 }, (_, weekday) =>
       focusSecondsOf(sessions.filter((session) => weekdayOf(session.localDate) === weekday)),
     ),
-    weeks: Array.from({ length: WEEKS }, (_, index) => weekPattern(data, stepPeriod(lastWeek, index + 1 - WEEKS))),
+    weeks: Array.from({ length: WEEKS }, (_, index) =>
+      weekPattern(data, stepPeriod(lastWeek, index + 1 - WEEKS)),
+    ),
   };
 }

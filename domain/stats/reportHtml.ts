@@ -25,7 +25,7 @@ small { display: block; font-size: 9pt; color: ${ink.muted} }
 .figures { display: flex; gap: 8pt; margin-top: 12pt }
 .figure { flex: 1; padding: 10pt; border: 1px solid ${border}; border-radius: 10pt }
 .figure b { font-size: 15pt }
-.row { display: flex; align-items: center; gap: 10pt; padding: 2pt 0; break-inside: avoid }
+.row { display: flex; align-items: center; gap: 10pt; padding: 1pt 0; break-inside: avoid }
 .label { width: 34% }
 .value { width: 18%; text-align: right }
 .track { flex: 1; border-radius: 4pt; background: ${raised} }
@@ -52,7 +52,8 @@ function barsHtml(bars: readonly Bar[]): string {
 export function reportHtml({ language, kicker, title, figures, charts, notes }: Report): string {
   const figuresHtml = each(
     figures,
-    ({ label, value }) => `<div class="figure"><b>${escaped(value)}</b><small>${escaped(label)}</small></div>`,
+    ({ label, value }) =>
+      `<div class="figure"><b>${escaped(value)}</b><small>${escaped(label)}</small></div>`,
   );
   const notesHtml = each(
     notes.entries,

@@ -12,8 +12,19 @@ test('with no sessions the CSV is its heading', () => {
 test('the CSV has each counted session on the date it began, earliest first', () => {
   const plan = aPlan({ title: '论文, "draft"' });
   const focusSessions = [
-    aSession({ localDate: '2027-01-31', startedAt: '2027-02-01T04:50:00.000Z', planTitle: 'Gone', breakCount: 2 }),
-    aSession({ localDate: '2027-01-02', planId: plan.id, mode: 'countup', focusSeconds: 61, reflection: 'a\nb' }),
+    aSession({
+      localDate: '2027-01-31',
+      startedAt: '2027-02-01T04:50:00.000Z',
+      planTitle: 'Gone',
+      breakCount: 2,
+    }),
+    aSession({
+      localDate: '2027-01-02',
+      planId: plan.id,
+      mode: 'countup',
+      focusSeconds: 61,
+      reflection: 'a\nb',
+    }),
     aSession({ status: 'abandoned', focusSeconds: 59 }),
   ];
   expect(sessionsCsv(dataWith({ plans: [plan], focusSessions }))).toBe(
@@ -23,7 +34,9 @@ test('the CSV has each counted session on the date it began, earliest first', ()
 
 test.each(['=1+1', '+1', '-1', '@A1', '\tx', '\rx', '=1\n+2'])('the CSV keeps %j as text', (text) => {
   const focusSessions = [aSession({ localDate: '2027-01-13', planTitle: text, reflection: text })];
-  expect(sessionsCsv(dataWith({ focusSessions }))).toBe(`${HEAD}2027-01-13,"'${text}",countdown,25,0,"'${text}"\r\n`);
+  expect(sessionsCsv(dataWith({ focusSessions }))).toBe(
+    `${HEAD}2027-01-13,"'${text}",countdown,25,0,"'${text}"\r\n`,
+  );
 });
 
 test('the report shows markup in any of its texts as text', () => {

@@ -15,7 +15,11 @@ const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const on = (localDate, fields = {}) => aSession({ localDate, localTime: '09:00', ...fields });
 
 test('a session from 01-31 23:50 to 00:15 is 25 minutes, once, on 01-31', () => {
-  const times = { localTime: '23:50', startedAt: '2027-02-01T04:50:00.000Z', endedAt: '2027-02-01T05:15:00.000Z' };
+  const times = {
+    localTime: '23:50',
+    startedAt: '2027-02-01T04:50:00.000Z',
+    endedAt: '2027-02-01T05:15:00.000Z',
+  };
   const data = dataWith({ focusSessions: [on('2027-01-31', times)] });
   expect(focusSecondsBetween(data, '2027-01-31', '2027-01-31')).toBe(1500);
   expect(totalsOf(data, JANUARY, '2027-02-01').seconds).toBe(1500);
@@ -58,7 +62,13 @@ test('a deleted plan keeps its title in history and statistics, also once it is 
 
 test('a renamed plan, and the two parts of a split series, are each one line', () => {
   const plans = [aPlan({ title: 'Essay' }), aPlan({ title: 'Gym' }), aPlan({ title: 'Gym' })];
-  const links = [[0, 'Esay'], [0, 'Essay'], [0, 'Essay'], [1, 'Gym'], [2, 'Gym']];
+  const links = [
+    [0, 'Esay'],
+    [0, 'Essay'],
+    [0, 'Essay'],
+    [1, 'Gym'],
+    [2, 'Gym'],
+  ];
   const linked = links.map(([index, planTitle]) => on(TODAY, { planId: plans[index].id, planTitle }));
   const data = dataWith({ plans, focusSessions: [on(TODAY), ...linked] });
   expect(totalsOf(data, JANUARY, TODAY).plans).toEqual([
@@ -100,7 +110,9 @@ test('a period reads only its own days, however long the history', () => {
   totalsByDay(data, JANUARY);
   historyOf(data, JANUARY);
   expect(all).not.toHaveBeenCalled();
-  expect(new Set(by.mock.calls.map(([index, key]) => `${index} ${key.slice(0, 7)}`))).toEqual(new Set(['date 2027-01']));
+  expect(new Set(by.mock.calls.map(([index, key]) => `${index} ${key.slice(0, 7)}`))).toEqual(
+    new Set(['date 2027-01']),
+  );
 });
 
 test('stepping through periods of any kind meets every counted second once, in every breakdown', () => {
@@ -124,11 +136,17 @@ test('stepping through periods of any kind meets every counted second once, in e
       for (; period.to >= '2028-01-01'; period = stepPeriod(period, -1)) {
         const { seconds, plans } = totalsOf(data, period, '2028-03-15');
         const breakdowns = [plans, totalsByDay(data, period), historyOf(data, period)];
-        expect(breakdowns.map((parts) => sum(parts.map((part) => part.seconds)))).toEqual([seconds, seconds, seconds]);
+        expect(breakdowns.map((parts) => sum(parts.map((part) => part.seconds)))).toEqual([
+          seconds,
+          seconds,
+          seconds,
+        ]);
         met += seconds;
       }
       const { byHour, byWeekday, weeks } = patternsUpTo(data, '2028-03-15', weekStart);
-      expect([met, sum(byHour), sum(byWeekday), sum(weeks.map((week) => week.seconds))]).toEqual(Array(4).fill(whole));
+      expect([met, sum(byHour), sum(byWeekday), sum(weeks.map((week) => week.seconds))]).toEqual(
+        Array(4).fill(whole),
+      );
     }),
     { seed: 2027, numRuns: 60 },
   );
@@ -138,7 +156,11 @@ describe('shortening', () => {
   const leftRunning = aSession({ focusSeconds: 6000, rounds: 4, endedAt: '2027-01-13T15:55:00.000Z' });
 
   test.each(['50', ' 50 ', '５０'])('to "%s" minutes cuts the end and the rounds too', (typed) => {
-    expect(shortenTo(leftRunning, typed)).toEqual({ focusSeconds: 3000, rounds: 2, endedAt: '2027-01-13T15:05:00.000Z' });
+    expect(shortenTo(leftRunning, typed)).toEqual({
+      focusSeconds: 3000,
+      rounds: 2,
+      endedAt: '2027-01-13T15:05:00.000Z',
+    });
   });
 
   test.each(['', '0', '-5', '100', '101', '1.5', '1e1', 'abc'])('to "%s" is refused', (typed) => {

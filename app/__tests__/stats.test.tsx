@@ -1,0 +1,152 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { navigationRef } from '@/hooks/navigation';
+import { getData } from '@/stores/data';
+import { updateSettings } from '@/stores/settings';
+import { killApp, launchApp, seed, setAppState, tap, tapText, typeInto, wait } from '@/testing/app';
+import { aPlan, aSeries, aSession } from '@/testing/records';
+
+const { disk } = jest.requireMock('expo-file-system');
+
+const essay = aPlan({ title: 'Essay', date: '2027-01-13' });
+const today = aSession({ id: 'today', planId: essay.id, planTitle: 'Essay', focusSeconds: 1507 });
+const on = (localDate, fields = {}) => aSession({ localDate, localTime: '09:00', ...fields });
+const stored = () => getData().focusSessions.get('today');
+const textOf = (testId) => screen.getByTestId(testId).props.children;
+
+function lastShared() {
+  const [uri, { mimeType }] = jest.mocked(shareAsync).mock.lastCall;
+  return { name: uri.split('/').pop(), mimeType, text: disk.files.get(uri).toString() };
+}
+
+async function open(path, put = {}) {
+  await seed({ put: { plans: [essay], focusSessions: [today], ...put } });
+  await launchApp(path);
+}
+
+describe('the summary', () => {
+  test.each([
+    ['Save', () => tap('summary-save')],
+    ['Back', () => tap('back')],
+    ['leaving the app', () => setAppState('background')],
+  ])('keeps the last letter of a reflection after %s and a kill', async (_way, leave) => {
+    await open('/session/today');
+    await tap('rating-4');
+    for (const text of ['W', 'Went well'])
+      fireEvent.changeText(screen.getByTestId('summary-reflection'), text);
+    await leave();
+    expect(stored().reflection).toBe('Went well');
+    await wait();
+    killApp();
+    await launchApp('/session/today');
+    expect(stored()).toMatchObject({ reflection: 'Went well', rating: 4, focusSeconds: 1507 });
+    expect(textOf('summary-focus')).toBe('25:07');
+  });
+
+  test('keeps what fits of a reflection that is too long, and asks before the rest is lost', async () => {
+    await open('/session/today');
+    await typeInto('summary-reflection', '😀'.repeat(5001));
+    await tap('summary-save');
+    expect(screen.getByText(/The limit is 5000/)).toBeOnTheScreen();
+    expect(stored().reflection).toBe('😀'.repeat(5000));
+    await tap('back');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('checks in the occurrence that the session was spent on, and shares a picture', async () => {
+    const series = aSeries({ title: 'Gym', date: '2027-01-04' });
+    const link = { planId: series.plans[0].id, occurrenceDate: '2027-01-11' };
+    await open('/session/today', { ...series, focusSessions: [{ ...today, ...link }] });
+    fireEvent.press(within(screen.getByTestId('summary-check-in')).getByTestId('check-in-completed'));
+    expect(getData().checkIns.all()).toMatchObject([{ ...link, result: 'completed' }]);
+    await tap('summary-share');
+    expect(lastShared()).toEqual({ name: 'focus-2027-01-13.png', mimeType: 'image/png', text: 'picture' });
+  });
+
+  test('relinks and shortens, and undoing leaves a newer reflection alone', async () => {
+    await open('/session/today', { plans: [essay, aPlan({ id: 'lab', title: 'Lab', date: '2027-01-13' })] });
+    await tap('session-relink');
+    fireEvent.press(within(screen.getByTestId('plan-picker')).getByText('Lab'));
+    expect(stored()).toMatchObject({ planId: 'lab', planTitle: 'Lab' });
+
+    await tap('session-shorten');
+    await typeInto('shorten-minutes', '26');
+    await tap('confirm');
+    expect(screen.getByText('Enter a whole number from 1 to 25.')).toBeOnTheScreen();
+    await typeInto('shorten-minutes', '10');
+    await tap('confirm');
+    expect(textOf('summary-focus')).toBe('10:00');
+    await typeInto('summary-reflection', 'Later');
+    await tapText('Undo');
+    expect(stored()).toMatchObject({ focusSeconds: 1507, endedAt: today.endedAt, reflection: 'Later' });
+  });
+
+  test('of an unknown session leads to the statistics', async () => {
+    await open('/session/nonsense');
+    await tapText('Statistics');
+    expect(textOf('stats-day-total')).toBe('25 min');
+  });
+});
+
+describe('the statistics', () => {
+  test('total today, the week and the month, step back, and follow a deletion and its undoing', async () => {
+    await open('/stats', { focusSessions: [today, on('2027-01-10'), on('2027-01-09'), on('2026-12-31')] });
+    const totals = () => ['day', 'week', 'month'].map((unit) => textOf(`stats-${unit}-total`));
+    expect(totals()).toEqual(['25 min', '50 min', '1 h 15 min']);
+    expect(screen.getByTestId('stats-later')).toBeDisabled();
+
+    await tap('session-row');
+    await typeInto('summary-reflection', 'Kept');
+    await tap('session-delete');
+    expect(totals()).toEqual(['0 min', '25 min', '50 min']);
+    await tapText('Undo');
+    expect(totals()).toEqual(['25 min', '50 min', '1 h 15 min']);
+    expect(screen.getByText('Kept')).toBeOnTheScreen();
+
+    await tap('stats-month');
+    await tap('stats-earlier');
+    expect([textOf('stats-period'), textOf('stats-period-total')]).toEqual(['December 2026', '25 min']);
+  });
+
+  test('roll over at midnight', async () => {
+    jest.setSystemTime(new Date('2027-01-13T23:59:30-05:00'));
+    await open('/stats');
+    await tap('stats-day');
+    await wait(60_000);
+    expect([textOf('stats-period'), textOf('stats-day-total')]).toEqual(['Jan 14, 2027', '0 min']);
+  });
+
+  test('draw the advanced charts and export both files, and say so where an export fails', async () => {
+    await open('/stats', { focusSessions: [{ ...today, reflection: '<b>你好' }, on('2020-02-29')] });
+    await tap('stats-advanced');
+    for (const chart of screen.getAllByTestId('chart'))
+      fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+    expect(screen.getByLabelText('Day of the week; Wednesday: 25 min')).toBeOnTheScreen();
+
+    await tap('stats-export-csv');
+    expect(lastShared().text).toContain(
+      '2020-02-29,,countdown,25,0,\r\n2027-01-13,Essay,countdown,25.12,0,<b>你好',
+    );
+    await tap('stats-export-pdf');
+    expect(lastShared()).toMatchObject({ name: 'focus-summary-2027-01-10.pdf', mimeType: 'application/pdf' });
+    expect(lastShared().text).toContain('&#60;b&#62;你好');
+
+    jest.mocked(printToFileAsync).mockRejectedValueOnce(new Error('No space'));
+    await tap('stats-export-pdf');
+    expect(screen.getByText(/could not be made/)).toBeOnTheScreen();
+  });
+
+  test.each(['stats-advanced', 'stats-export-csv', 'stats-export-pdf'])(
+    'open the Paywall from %s after the trial',
+    async (control) => {
+      await open('/stats');
+      act(() => updateSettings({ trialStartAt: '2027-01-01T00:00:00.000Z' }));
+      await tap(control);
+      expect(navigationRef.getCurrentRoute().name).toBe('Paywall');
+      expect(screen.queryByTestId('advanced-charts', { includeHiddenElements: true })).toBeNull();
+      expect(shareAsync).not.toHaveBeenCalled();
+    },
+  );
+});

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useCardStyles } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACE } from '@/constants/spacing';
+import { wash } from '@/constants/theme';
+import type { Data } from '@/domain/data/data';
+import { type Period, PERIOD_UNITS, periodAround } from '@/domain/stats/periods';
+import { focusSecondsBetween } from '@/domain/stats/totals';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { useToday } from '@/stores/clock';
+import { useFormat, useWeekStart } from '@/stores/locale';
+
+export type PeriodProps = { data: Data; period: Period; onShow: (period: Period) => void };
+
+const LOOKS = {
+  day: { icon: 'sun', tone: 'amber' },
+  week: { icon: 'bar-chart-2', tone: 'accent' },
+  month: { icon: 'calendar', tone: 'green' },
+} as const;
+
+const useStyles = themedStyles((theme) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    paddingVertical: SPACE.md,
+    paddingHorizontal: SPACE.sm,
+    alignItems: 'center',
+  },
+  selected: { borderColor: theme.fill.accent, backgroundColor: wash(theme.fill.accent) },
+  badge: { padding: SPACE.sm, borderRadius: 10, marginBottom: SPACE.sm },
+}));
+
+/** Today's, this week's and this month's focus. Each also opens its period. */
+export function CurrentTotals({ data, period, onShow }: PeriodProps): ReactElement {
+  const styles = useStyles();
+  const { surface } = useCardStyles();
+  const { fill } = useTheme();
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const weekStart = useWeekStart();
+  return (
+    <View role="tablist" style={styles.row}>
+      {PERIOD_UNITS.map((unit) => {
+        const current = periodAround(today, unit, weekStart);
+        const selected = period.unit === unit && period.from === current.from;
+        const { icon, tone } = LOOKS[unit];
+        return (
+          <Touchable
+            key={unit}
+            role="tab"
+            aria-selected={selected}
+            testID={`stats-${unit}`}
+            style={[surface, styles.tile, selected && styles.selected]}
+            onPress={() => onShow(current)}
+          >
+            <View style={[styles.badge, { backgroundColor: wash(fill[tone], 0.14) }]}>
+              <Icon name={icon} size={16} ink={tone} />
+            </View>
+            <Text preset="strong" testID={`stats-${unit}-total`}>
+              {format.duration(focusSecondsBetween(data, current.from, current.to))}
+            </Text>
+            <Text preset="caption" ink={selected ? 'accent' : 'muted'}>
+              {t(`stats.current.${unit}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { ExpandingRow, ListRow } from '@/components/ui/ListRow';
+import { Spinner } from '@/components/ui/Spinner';
+import type { Period } from '@/domain/stats/periods';
+import { requirePremium } from '@/hooks/requirePremium';
+import { useExport } from '@/hooks/useExport';
+import { usePremium } from '@/stores/access';
+import { useToday } from '@/stores/clock';
+import { useFormat } from '@/stores/locale';
+
+import { AdvancedCharts } from './AdvancedCharts';
+import { exportCsv, exportPdf } from './exports';
+import { periodTitle } from './wording';
+
+/** The advanced charts and the exports. Each opens the Paywall while it is locked. */
+export function PremiumTools({ period }: { period: Period }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const premium = usePremium();
+  const [open, setOpen] = useState(false);
+  const csv = useExport(exportCsv);
+  const pdf = useExport(() => exportPdf(period));
+  const locked = premium ? {} : { end: <Chip icon="lock" tone="amber" label={t('common.premium')} /> };
+  const exportProps = ({ busy, start }: typeof csv) => ({
+    end: busy ? <Spinner /> : undefined,
+    ...locked,
+    onPress: () => requirePremium() && start(),
+  });
+  return (
+    <Card>
+      <ExpandingRow
+        icon="trending-up"
+        title={t('stats.advanced')}
+        line={t('stats.advancedLine')}
+        testID="stats-advanced"
+        open={open && premium}
+        onToggle={() => setOpen(requirePremium() && !open)}
+        {...locked}
+      >
+        <AdvancedCharts lastDay={period.to < today ? period.to : today} />
+      </ExpandingRow>
+      <ListRow
+        icon="grid"
+        title={t('stats.csv')}
+        line={t('stats.csvLine')}
+        testID="stats-export-csv"
+        {...exportProps(csv)}
+      />
+      <ListRow
+        icon="file-text"
+        title={t('stats.pdf')}
+        line={periodTitle(period, format, t)}
+        testID="stats-export-pdf"
+        {...exportProps(pdf)}
+      />
+    </Card>
+  );
+}

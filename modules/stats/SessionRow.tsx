@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useCardStyles } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Row, Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACE } from '@/constants/spacing';
+import type { FocusSession } from '@/domain/entities/focus';
+import { isCounted } from '@/domain/stats/totals';
+import { navigate } from '@/hooks/navigation';
+import { useFormat } from '@/stores/locale';
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: 6 },
+});
+
+export function SessionRow({
+  session,
+  title,
+}: {
+  session: FocusSession;
+  title: string | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { surface } = useCardStyles();
+  const format = useFormat();
+  const { id, rating, reflection } = session;
+  return (
+    <Touchable
+      testID="session-row"
+      style={[surface, styles.row]}
+      onPress={() => navigate('Session', { sessionId: id })}
+    >
+      <Row gap="md">
+        <Stack grow>
+          <Text preset="strong" numberOfLines={2}>
+            {title ?? t('calendar.session')}
+          </Text>
+        </Stack>
+        <Text preset="label" ink="accent">
+          {format.duration(session.focusSeconds)}
+        </Text>
+      </Row>
+      <Row wrap gap="xs">
+        <Chip icon="clock" label={format.time(session.localTime)} />
+        <Chip label={t(`focus.modes.${session.mode}`)} />
+        {rating !== null && <Chip icon="star" tone="amber" label={t('session.rated', { rating })} />}
+        {!isCounted(session) && <Chip tone="red" label={t('session.notCounted')} />}
+      </Row>
+      {reflection.trim() !== '' && (
+        <Text preset="small" ink="muted" numberOfLines={2}>
+          {reflection.trim()}
+        </Text>
+      )}
+    </Touchable>
+  );
+}

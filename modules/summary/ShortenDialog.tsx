@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { TextField } from '@/components/ui/TextField';
+import type { FocusSession } from '@/domain/entities/focus';
+import { longestShortening, shortenTo } from '@/domain/stats/history';
+import { correctSession } from '@/stores/sessions';
+
+export function ShortenDialog({
+  session,
+  onClose,
+}: {
+  session: FocusSession;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [refused, setRefused] = useState(false);
+  const submit = (): void => {
+    const edit = shortenTo(session, typed);
+    if (!edit) return setRefused(true);
+    onClose();
+    correctSession(session.id, edit, t('session.shortened'));
+  };
+  return (
+    <Dialog title={t('session.shorten')} onCancel={onClose}>
+      <TextField
+        label={t('session.shortenField')}
+        testID="shorten-minutes"
+        inputMode="numeric"
+        autoFocus
+        value={typed}
+        error={refused ? t('focus.lengths.error', { most: longestShortening(session) }) : null}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
+      />
+      <Button label={t('common.save')} testID="confirm" onPress={submit} />
+    </Dialog>
+  );
+}
