@@ -3,7 +3,7 @@ import { addDays, type Day, eachDay, type Time } from '@/domain/dates';
 import type { CheckInResult, Plan, PlanDetails, RepeatRule } from '@/domain/entities/plans';
 import { compareText } from '@/domain/text';
 
-import { datesBetween } from './recurrence';
+import { datesBack, datesBetween, datesFrom, fallsOn } from './recurrence';
 
 /** Points at a one-off plan (with no date) or at one occurrence of a repeating plan (by its original date). */
 export type OccurrenceRef = { planId: string; occurrenceDate: Day | null };
@@ -52,6 +52,35 @@ export function occurrenceOf(data: Data, plan: Plan, occurrenceDate: Day | null)
 export function findOccurrence(data: Data, ref: OccurrenceRef): Occurrence | null {
   const plan = data.plans.get(ref.planId);
   return plan && !plan.deleted ? occurrenceOf(data, plan, ref.occurrenceDate) : null;
+}
+
+/** Whether a series has that occurrence: by its rule, or because it was moved or checked in. */
+export function showsOn(data: Data, plan: Plan, occurrenceDate: Day): boolean {
+  const rule = ruleOf(data, plan);
+  const occurrence = occurrenceOf(data, plan, occurrenceDate);
+  if (!rule || !plan.date || !occurrence) return false;
+  const moved = Boolean(data.overrides.get(occurrence.key)?.details.date);
+  return moved || occurrence.result !== null || fallsOn(rule, plan.date, occurrenceDate);
+}
+
+/** The occurrence asked for. Where a series has no such date, its next one from today, or else its last. */
+export function nearestOccurrence(data: Data, ref: OccurrenceRef, today: Day): Occurrence | null {
+  const plan = data.plans.get(ref.planId);
+  if (!plan || plan.deleted) return null;
+  const rule = ruleOf(data, plan);
+  if (!rule || !plan.date) return occurrenceOf(data, plan, null);
+  const candidates = [
+    ref.occurrenceDate ? [ref.occurrenceDate] : [],
+    datesFrom(rule, plan.date, today),
+    datesBack(rule, plan.date, today),
+    [...data.checkIns.by('plan', plan.id), ...data.overrides.by('movedOf', plan.id)].map(
+      ({ occurrenceDate }) => occurrenceDate,
+    ),
+  ];
+  for (const days of candidates) {
+    for (const day of days) if (showsOn(data, plan, day)) return occurrenceOf(data, plan, day);
+  }
+  return null;
 }
 
 /** By day, then all-day before timed, then start time, priority and age. Undated plans come last. */

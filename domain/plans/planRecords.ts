@@ -1,6 +1,6 @@
 import { type Change, changeOf, entriesOf, entryKey } from '@/domain/data/change';
 import type { Data } from '@/domain/data/data';
-import type { FocusSession } from '@/domain/entities/focus';
+import type { FocusSession, Timer } from '@/domain/entities/focus';
 import type { CheckIn, Override, Plan, RepeatRule, Snooze, Step } from '@/domain/entities/plans';
 
 import { ruleOf } from './occurrences';
@@ -14,6 +14,7 @@ export type PlanRecords = {
   overrides: readonly Override[];
   sessions: readonly FocusSession[];
   snoozes: readonly Snooze[];
+  timers: readonly Timer[];
 };
 
 /** Complete only once the history is loaded. */
@@ -25,13 +26,14 @@ export const recordsOf = (data: Data, plan: Plan): PlanRecords => ({
   overrides: data.overrides.by('plan', plan.id),
   sessions: data.focusSessions.by('plan', plan.id),
   snoozes: data.snoozes.all().filter((snooze) => snooze.planId === plan.id),
+  timers: data.timers.all().filter((timer) => timer.planId === plan.id),
 });
 
 const asChange = ({ plan, rule, sessions, ...rest }: PlanRecords): Change => ({
   put: { plans: [plan], repeatRules: rule ? [rule] : [], focusSessions: sessions, ...rest },
 });
 
-/** Writes only the records that differ. A session is never removed: it outlives its plan. */
+/** Writes only the records that differ. Sessions and the timer are never removed: they outlive their plan. */
 export function changeBetween(before: PlanRecords | null, after: readonly (PlanRecords | null)[]): Change {
   const old = before ? entriesOf(asChange(before)) : [];
   const next = after.flatMap((records) => (records ? entriesOf(asChange(records)) : []));
@@ -39,7 +41,7 @@ export function changeBetween(before: PlanRecords | null, after: readonly (PlanR
   const kept = new Set(next.map(entryKey));
   return changeOf([
     ...old
-      .filter((entry) => entry.table !== 'focusSessions' && !kept.has(entryKey(entry)))
+      .filter((entry) => !['focusSessions', 'timers'].includes(entry.table) && !kept.has(entryKey(entry)))
       .map((entry) => ({ ...entry, record: null })),
     ...next.filter(({ record }) => !untouched.has(record)),
   ]);

@@ -21,7 +21,8 @@ export function withDeletion(
   scope: Scope,
   moment: Moment,
 ): Change {
-  const records = recordsOf(data, plan);
+  // Undoing a deletion must not wind the running timer back, so the change leaves it out.
+  const records = { ...recordsOf(data, plan), timers: [] };
   const whole = { put: { plans: [asDeleted(plan, moment.now)] } };
   if (scope === 'all' || !occurrenceDate || !isSeries(records)) return whole;
   if (scope === 'future') {

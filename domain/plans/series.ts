@@ -45,6 +45,7 @@ export function onlyOccurrences<R extends PlanRecords>(records: R, keep: (day: D
     overrides: records.overrides.filter(kept),
     sessions: records.sessions.filter(kept),
     snoozes: records.snoozes.filter(kept),
+    timers: records.timers.filter(kept),
   };
 }
 
@@ -65,7 +66,7 @@ export function freshIds({ newId }: Moment): (id: string) => string {
   return (id) => ids.get(id) ?? (ids.set(id, newId()).get(id) as string);
 }
 
-/** The same records under a new plan. Check-ins, sessions and snoozes keep their ids, so they move and are not copied. */
+/** The same records under a new plan. What keeps its id, as a check-in does, moves and is not copied. */
 function asNewSeries(series: Series, stepId: (id: string) => string, { now, newId }: Moment): Series {
   const [planId, ruleId] = [newId(), newId()];
   const relink = <R>(record: R): R => ({ ...record, planId });
@@ -83,6 +84,7 @@ function asNewSeries(series: Series, stepId: (id: string) => string, { now, newI
     checkIns: series.checkIns.map(relink),
     sessions: series.sessions.map(relink),
     snoozes: series.snoozes.map(relink),
+    timers: series.timers.map(relink),
     overrides: series.overrides.map((override) => ({
       ...override,
       id: occurrenceKey(planId, override.occurrenceDate),
