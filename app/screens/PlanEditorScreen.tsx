@@ -1,7 +1,37 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
-import { Screen } from '@/components/ui/Screen';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { goBack, type ScreenProps } from '@/hooks/navigation';
+import { PlanForm } from '@/modules/editor/PlanForm';
+import { useOpened } from '@/modules/editor/useOpened';
 
-export function PlanEditorScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+export function PlanEditorScreen({ route }: ScreenProps<'PlanEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const opened = useOpened(route.params);
+  if (typeof opened === 'object') {
+    return (
+      <Screen testID="plan-editor">
+        <PlanForm opened={opened} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <Header back title={t('editor.edit')} />
+      <ScrollBody>
+        {opened === 'loading' ? (
+          <ActivityIndicator aria-label={t('common.loading')} />
+        ) : (
+          <EmptyState icon="search" title={t('editor.missing')} line={t('editor.missingLine')}>
+            <Button label={t('common.back')} onPress={goBack} />
+          </EmptyState>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
 }

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Platform, type TextStyle } from 'react-native';
+
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+
+// A phone's field grows by itself; a browser's has to be told.
+const GROWS = { minHeight: 48, ...(Platform.OS === 'web' && { fieldSizing: 'content' }) } as TextStyle;
+
+/** A field as tall as its text. */
+export function GrowingField({ style, ...props }: TextFieldProps): ReactElement {
+  return <TextField hideLabel multiline scrollEnabled={false} style={[GROWS, style]} {...props} />;
+}
+
+type LineProps = TextFieldProps & { onChangeText: (text: string) => void; onEnter: () => void };
+
+/** One line of text that wraps. Enter submits it, and pasted line breaks become spaces. */
+export function WrappingField({ onChangeText, onEnter, ...props }: LineProps): ReactElement {
+  return (
+    <GrowingField
+      submitBehavior="submit"
+      onChangeText={(text) => onChangeText(text.replace(/[\r\n]+/g, ' '))}
+      onSubmitEditing={onEnter}
+      // Browsers know no submitBehavior. Key code 229 is an input method using Enter to pick a word.
+      onKeyPress={(event) => {
+        const { key, isComposing, keyCode } = event.nativeEvent as KeyboardEvent;
+        if (Platform.OS !== 'web' || key !== 'Enter' || isComposing || keyCode === 229) return;
+        event.preventDefault();
+        onEnter();
+      }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { FormHeader } from '@/components/ui/Header';
+import { useBodyProps } from '@/components/ui/Screen';
+import { Stack } from '@/components/ui/Stack';
+import { LIMITS } from '@/constants/limits';
+import type { Opened } from '@/domain/plans/draft';
+import { showToast } from '@/services/toast';
+
+import { GrowingField } from './GrowingField';
+import { PriorityField } from './PriorityField';
+import { ProgressCard } from './ProgressCard';
+import { RemovalButtons } from './RemovalButtons';
+import { ScheduleCard } from './ScheduleCard';
+import { StepsCard } from './StepsCard';
+import { TemplateButtons } from './TemplateButtons';
+import { TitleField } from './TitleField';
+import { usePlanForm } from './usePlanForm';
+
+export function PlanForm({ opened }: { opened: Opened }): ReactElement {
+  const { t } = useTranslation();
+  const body = useBodyProps();
+  const scroller = useRef<ScrollView>(null);
+  const { state, problems, ...form } = usePlanForm(opened, ({ title }) => {
+    if (title) scroller.current?.scrollTo({ y: 0 });
+    else showToast({ message: t('editor.problems.some'), failed: true });
+  });
+  const field = { draft: state.draft, onChange: state.change };
+  return (
+    <>
+      <FormHeader
+        guided
+        title={t(opened.ref ? 'editor.edit' : 'editor.new')}
+        saveTestID="plan-save"
+        onSave={form.save}
+      />
+      <ScrollView ref={scroller} {...body}>
+        <TitleField state={state} isNew={!opened.ref} problem={problems.title} onEnter={form.save} />
+        <PriorityField {...field} />
+        <ScheduleCard {...field} opened={opened} problems={problems} />
+        <StepsCard {...field} tooLong={problems.steps} />
+        <GrowingField
+          label={t('editor.notes')}
+          placeholder={t('editor.notes')}
+          testID="plan-notes"
+          value={state.draft.notes}
+          error={problems.notes && t('errors.tooLong', { limit: LIMITS.notes })}
+          style={{ minHeight: 72 }}
+          onChangeText={(notes) => state.change({ notes })}
+        />
+        <Button
+          icon="play"
+          kind={opened.ref ? 'primary' : 'secondary'}
+          label={t('focus.start')}
+          testID="plan-focus"
+          onPress={form.saveAndFocus}
+        />
+        {opened.ref && <ProgressCard planId={opened.ref.planId} repeats={opened.series !== null} />}
+        <Stack>
+          <TemplateButtons draft={state.draft} check={form.check} onFill={state.replace} />
+          {opened.ref && <RemovalButtons planRef={opened.ref} unsaved={form.unsaved} onGone={form.close} />}
+        </Stack>
+      </ScrollView>
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Pill } from '@/components/ui/Pill';
+import { Row, Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/spacing';
+import { PRIORITY_TONES } from '@/constants/theme';
+import { PRIORITIES } from '@/domain/entities/plans';
+
+import type { FieldProps } from './useDraft';
+
+const styles = StyleSheet.create({
+  labels: { justifyContent: 'space-between' },
+  pill: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+});
+
+export function PriorityField({ draft, onChange }: FieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="xs">
+      <Row wrap style={styles.labels}>
+        <Text preset="label" ink="muted">
+          {t('editor.priority')}
+        </Text>
+        <Text preset="label" ink={PRIORITY_TONES[draft.priority]}>
+          {t(`priorities.${draft.priority}`)}
+        </Text>
+      </Row>
+      <Row wrap role="radiogroup" aria-label={t('editor.priority')}>
+        {PRIORITIES.map((priority) => (
+          <Pill
+            key={priority}
+            icon="flag"
+            label={t('priorities.short', { priority })}
+            tone={PRIORITY_TONES[priority]}
+            selected={priority === draft.priority}
+            testID={`priority-${priority}`}
+            style={styles.pill}
+            onPress={() => onChange({ priority })}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}

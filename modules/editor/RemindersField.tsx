@@ -1,0 +1,107 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { FieldError, TextField } from '@/components/ui/TextField';
+import { LIMITS } from '@/constants/limits';
+import { useFormat } from '@/stores/locale';
+
+import type { FieldProps } from './useDraft';
+import { MINUTES_IN, useWords } from './words';
+
+const USUAL = [0, 10, 30, MINUTES_IN.hours, MINUTES_IN.days];
+const UNITS = ['minutes', 'hours', 'days'] as const;
+
+type CustomProps = { onAdd: (minutes: number) => void; onClose: () => void };
+
+function CustomReminder({ onAdd, onClose }: CustomProps): ReactElement {
+  const { t } = useTranslation();
+  const [amount, setAmount] = useState('');
+  const [unit, setUnit] = useState<(typeof UNITS)[number]>('minutes');
+  const [refused, setRefused] = useState(false);
+  const most = LIMITS.reminderMinutes / MINUTES_IN[unit];
+  const valid = /^\d+$/.test(amount.trim()) && Number(amount) >= 1 && Number(amount) <= most;
+  const submit = (): void => {
+    if (!valid) return setRefused(true);
+    onAdd(Number(amount) * MINUTES_IN[unit]);
+    onClose();
+  };
+  return (
+    <Dialog title={t('remind.custom')} onCancel={onClose}>
+      <TextField
+        label={t('remind.howLong')}
+        testID="reminder-amount"
+        autoFocus
+        inputMode="numeric"
+        value={amount}
+        error={refused && !valid ? t('editor.problems.interval', { limit: most }) : null}
+        onChangeText={setAmount}
+        onSubmitEditing={submit}
+      />
+      <Row wrap role="radiogroup" aria-label={t('remind.howLong')}>
+        {UNITS.map((each) => (
+          <Pill
+            key={each}
+            label={t(`remind.${each}`)}
+            selected={each === unit}
+            onPress={() => setUnit(each)}
+          />
+        ))}
+      </Row>
+      <Button label={t('common.done')} testID="confirm" onPress={submit} />
+    </Dialog>
+  );
+}
+
+export function RemindersField({ draft, onChange }: FieldProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useWords();
+  const [customising, setCustomising] = useState(false);
+  const [refused, setRefused] = useState(false);
+  const { reminders } = draft;
+  const full = reminders.length >= LIMITS.reminders;
+  const offered = [...new Set([...USUAL, ...reminders])].sort((a, b) => a - b);
+  const add = (minutes: number): void =>
+    onChange({ reminders: [...new Set([...reminders, minutes])].sort((a, b) => a - b) });
+  const toggle = (minutes: number): void => {
+    if (reminders.includes(minutes)) onChange({ reminders: reminders.filter((other) => other !== minutes) });
+    else if (full) setRefused(true);
+    else add(minutes);
+  };
+  return (
+    <>
+      <Row wrap>
+        {offered.map((minutes) => (
+          <Pill
+            key={minutes}
+            role="checkbox"
+            label={words.reminder(minutes)}
+            testID={`reminder-${minutes}`}
+            selected={reminders.includes(minutes)}
+            onPress={() => toggle(minutes)}
+          />
+        ))}
+        <Pill
+          icon="plus"
+          label={t('remind.custom')}
+          testID="reminder-custom"
+          onPress={() => (full ? setRefused(true) : setCustomising(true))}
+        />
+      </Row>
+      {refused && full && (
+        <FieldError message={t('editor.problems.tooManyReminders', { limit: LIMITS.reminders })} />
+      )}
+      {(draft.allDay || !draft.startTime) && (
+        <Text preset="small" ink="muted">
+          {t('remind.noStart', { time: format.time('09:00') })}
+        </Text>
+      )}
+      {customising && <CustomReminder onAdd={add} onClose={() => setCustomising(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { NameDialog } from '@/components/ui/NameDialog';
+import { Sheet } from '@/components/ui/Sheet';
+import { Row, Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { Template } from '@/domain/entities/plans';
+import { templateLimit } from '@/domain/plans/templates';
+import { useData, useHistoryLoaded } from '@/hooks/useData';
+import { usePremium } from '@/stores/access';
+
+import { deleteTemplate, putTemplate } from './templateActions';
+
+type Props = { onPick: (template: Template) => void; onClose: () => void };
+
+export function TemplateSheet({ onPick, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const loaded = useHistoryLoaded();
+  const limit = templateLimit(usePremium());
+  const templates = [...useData((data) => data.templates.all())].sort((a, b) => a.name.localeCompare(b.name));
+  const [renaming, setRenaming] = useState<Template | null>(null);
+  return (
+    <Sheet title={t('templates.title')} testID="template-sheet" onClose={onClose}>
+      {loaded && templates.length === 0 ? (
+        <EmptyState icon="copy" title={t('templates.empty')} line={t('templates.emptyLine')} />
+      ) : (
+        <Text preset="small" ink="muted">
+          {loaded ? t('templates.used', { used: templates.length, limit }) : t('common.loading')}
+        </Text>
+      )}
+      {templates.map((template) => {
+        const { name, planSnapshot } = template;
+        return (
+          <Row key={template.id} gap="xs">
+            <Stack grow>
+              <ListRow
+                icon="copy"
+                title={name}
+                line={
+                  planSnapshot.steps.length > 0 ? t('steps.count', { count: planSnapshot.steps.length }) : ''
+                }
+                testID="template-row"
+                end={null}
+                onPress={() => onPick(template)}
+              />
+            </Stack>
+            <IconButton
+              bare
+              icon="edit-2"
+              label={t('templates.rename', { name })}
+              testID="template-rename"
+              onPress={() => setRenaming(template)}
+            />
+            <IconButton
+              bare
+              icon="trash-2"
+              label={t('templates.delete', { name })}
+              testID="template-delete"
+              onPress={() => void deleteTemplate(template)}
+            />
+          </Row>
+        );
+      })}
+      {renaming && (
+        <NameDialog
+          title={t('common.rename')}
+          initial={renaming.name}
+          onSubmit={(name) => putTemplate({ ...renaming, name })}
+          onClose={() => setRenaming(null)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ClockInput } from '@/components/ui/ClockInput';
+import { SwitchRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { minutesOf, type Time, timeOf } from '@/domain/dates';
+import { useClock } from '@/stores/clock';
+import { useFormat } from '@/stores/locale';
+
+import type { FieldProps } from './useDraft';
+
+const LENGTHS = [30, 60, 120];
+
+export function TimeField({ draft, onChange }: FieldProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nextHour = useClock(({ time }) => timeOf(Math.min(23, Math.floor(minutesOf(time) / 60) + 1) * 60));
+  const { allDay, startTime, endTime } = draft;
+  const start = startTime ?? nextHour;
+  const after = (minutes: number): Time => timeOf(minutesOf(start) + minutes);
+  const moveStart = (time: Time): void => {
+    const shifted =
+      startTime && endTime && timeOf(minutesOf(endTime) + minutesOf(time) - minutesOf(startTime));
+    onChange({ allDay: false, startTime: time, endTime: shifted ?? endTime });
+  };
+  return (
+    <>
+      <SwitchRow
+        title={t('dates.allDay')}
+        testID="plan-all-day"
+        on={allDay}
+        onChange={(on) => onChange({ allDay: on, startTime: start })}
+      />
+      {!allDay && (
+        <>
+          {startTime ? (
+            <ClockInput
+              mode="time"
+              label={t('editor.starts')}
+              testID="plan-start"
+              value={start}
+              onChange={moveStart}
+            />
+          ) : (
+            <Pill icon="plus" label={t('editor.starts')} onPress={() => moveStart(start)} />
+          )}
+          {endTime && (
+            <ClockInput
+              mode="time"
+              label={t('editor.ends')}
+              testID="plan-end"
+              value={endTime}
+              onChange={(time) => onChange({ endTime: time })}
+            />
+          )}
+          {startTime && endTime && endTime < startTime && (
+            <Text preset="small" ink="amber">
+              {t('editor.endsNextDay')}
+            </Text>
+          )}
+          <Row wrap role="radiogroup" aria-label={t('editor.ends')}>
+            <Pill label={t('editor.noEnd')} selected={!endTime} onPress={() => onChange({ endTime: null })} />
+            {LENGTHS.map((minutes) => (
+              <Pill
+                key={minutes}
+                label={format.duration(minutes * 60)}
+                testID={`length-${minutes}`}
+                selected={endTime === after(minutes)}
+                onPress={() => onChange({ startTime: start, endTime: after(minutes) })}
+              />
+            ))}
+          </Row>
+        </>
+      )}
+    </>
+  );
+}
