@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { currentChoices, searchChoices } from '@/domain/focus/planChoices';
+import { currentChoices } from '@/domain/focus/planChoices';
 import type { Occurrence, OccurrenceRef } from '@/domain/plans/occurrences';
+import { searchPlans } from '@/domain/plans/search';
 import { useTables } from '@/hooks/useData';
 import { useClock } from '@/stores/clock';
 import { useFormat } from '@/stores/locale';
@@ -30,8 +31,7 @@ export function PlanPicker({ selected, onPick, onClose }: Props): ReactElement {
   const data = useTables('plans', 'repeatRules', 'overrides', 'checkIns');
   const [query, setQuery] = useState('');
   const searching = query.trim() !== '';
-  const current = currentChoices(data, clock);
-  const choices = searching ? searchChoices(data, current, query) : current;
+  const choices = searching ? searchPlans(data, query, clock) : currentChoices(data, clock);
   const pick = (occurrence: Occurrence | null): void => {
     onPick(occurrence);
     onClose();

@@ -36,7 +36,7 @@ function Blanket(): ReactElement {
   return (
     <>
       <Path
-        d="M30 92Q60 82 90 92Q97 103 93 110Q92 113 86 113H34Q28 113 27 110Q23 103 30 92Z"
+        d="M30 92Q60 82 90 92Q97 103 93 112Q92 115.5 86 115.5H34Q28 115.5 27 112Q23 103 30 92Z"
         fill="#6366F1"
       />
       <Path d="M30 92Q60 82 90 92" stroke="#C7D2FE" strokeWidth={6} {...PEN} />

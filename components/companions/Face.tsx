@@ -21,12 +21,11 @@ function Eye({ pose }: Posed): ReactElement {
     return <Path d={lid} stroke={OUTLINE} strokeWidth={2.2} {...PEN} />;
   }
   const [x, y] = GAZE[pose];
-  const reading = pose === 'focusing';
   return (
     <G transform={`translate(${x} ${y})`}>
-      <Ellipse rx={3.9} ry={reading ? 3.7 : 4.7} fill={OUTLINE} />
-      <Circle cx={1.2} cy={reading ? 0.6 : -1.7} r={1.5} fill="#FFFFFF" />
-      <Circle cx={-1.4} cy={reading ? -1.3 : 1.8} r={0.7} fill="#FFFFFF" />
+      <Ellipse rx={3.9} ry={pose === 'focusing' ? 4 : 4.7} fill={OUTLINE} />
+      <Circle cx={1.2} cy={-1.6} r={1.4} fill="#FFFFFF" />
+      <Circle cx={-1.4} cy={1.7} r={0.7} fill="#FFFFFF" />
     </G>
   );
 }

@@ -22,7 +22,7 @@ function Ear({ pose }: Posed): ReactElement {
 export function Fox({ pose }: Posed): ReactElement {
   return (
     <>
-      <Path d="M74 110Q106 114 113 92Q116 80 110 68Q96 73 93 85Q90 96 76 96Z" fill={DARK_FUR} />
+      <Path d="M74 110Q106 114 113 92Q116 80 110 68Q96 73 93 85Q90 96 76 96Z" fill="#CF5716" />
       <Path d="M110 68Q115 78 114 87L108 84L105 89L101 83L93.5 83Q97 73 110 68Z" fill={CREAM} />
       <Path d="M43 72H77Q86 90 83 103Q81 112 70 112H50Q39 112 37 103Q34 90 43 72Z" fill={FUR} />
       <Ellipse cx={60} cy={96} rx={13} ry={15} fill={CREAM} />

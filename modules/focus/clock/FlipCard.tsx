@@ -96,7 +96,7 @@ export function FlipCard(card: Props): ReactElement {
   const [land] = useState(() => () => setFaces((faces) => ({ ...faces, from: null })));
   if (text !== shown) setFaces({ shown: text, from: reduced ? null : shown });
   return (
-    <View aria-hidden style={{ width, height: Math.round(width * CARD_SHAPE) }}>
+    <View aria-hidden testID="flip-card" style={{ width, height: Math.round(width * CARD_SHAPE) }}>
       <Half {...card} side="top" />
       <Half {...card} side="bottom" />
       {from !== null && <Fall key={text} {...card} from={from} onLand={land} />}

@@ -1,0 +1,9 @@
+import { instantOf } from '@/domain/dates';
+import { focusSetupSchema } from '@/domain/entities/focus';
+import { createTimer, NO_PLAN } from '@/domain/focus/timer';
+
+/** The instant of a wall-clock time in January 2027, in whatever zone the test runs. */
+export const at = (time: string, day = '13') => instantOf(`2027-01-${day}`, time);
+
+export const aTimer = (setup = {}, startedAt = at('09:00'), link = NO_PLAN) =>
+  createTimer('timer-1', focusSetupSchema.parse(setup), link, startedAt);
