@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
-import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { Screen, useBodyProps } from '@/components/ui/Screen';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useData } from '@/hooks/useData';
 import { CompanionChoice } from '@/modules/focus/setup/CompanionChoice';
@@ -20,12 +20,16 @@ export function FocusScreen({ route }: ScreenProps<'Focus'>): ReactElement {
   const { t } = useTranslation();
   const timer = useData(timerOf);
   const form = useLengthForm();
+  const bodyProps = useBodyProps();
+  const body = useRef<ScrollView>(null);
+  // A new session or a newly linked plan is at the top, wherever the tab was left.
+  useEffect(() => body.current?.scrollTo({ y: 0, animated: false }), [timer?.id, route.params?.planId]);
   return (
     <Screen>
       <Header kicker={t('focus.kicker')} title={t('tabs.Focus')}>
         <TodayTotal />
       </Header>
-      <ScrollBody>
+      <ScrollView ref={body} {...bodyProps}>
         {timer && <RunningCard planTitle={timer.planTitle} />}
         <SetupCard params={route.params} form={form} running={timer !== undefined} />
         <CompanionChoice />
@@ -35,7 +39,7 @@ export function FocusScreen({ route }: ScreenProps<'Focus'>): ReactElement {
             <RoundOptions form={form} />
           </View>
         </Card>
-      </ScrollBody>
+      </ScrollView>
     </Screen>
   );
 }

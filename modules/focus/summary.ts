@@ -9,9 +9,10 @@ const isTimerRoute = ({ name }: { name: string }): boolean => name === 'Timer' |
 function showSummary(sessionId: string): void {
   const state = navigationRef.getRootState();
   if (!state) return;
+  const key = `Session-${sessionId}`;
   const routes = [
-    ...state.routes.filter((route) => !isTimerRoute(route)),
-    { key: `Session-${sessionId}`, name: 'Session', params: { sessionId } },
+    ...state.routes.filter((route) => !isTimerRoute(route) && route.key !== key),
+    { key, name: 'Session', params: { sessionId } },
   ];
   navigationRef.resetRoot({ ...state, routes, index: routes.length - 1 });
 }

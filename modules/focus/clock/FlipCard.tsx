@@ -18,11 +18,14 @@ type Props = { text: string; width: number; look: ClockLook };
 const styles = StyleSheet.create({
   half: { position: 'absolute', left: 0, right: 0, overflow: 'hidden' },
   face: { position: 'absolute', left: 0, right: 0, alignItems: 'center', justifyContent: 'center' },
+  shade: { position: 'absolute', inset: 0, backgroundColor: '#000000' },
   digits: { fontVariant: ['tabular-nums'], includeFontPadding: false },
 });
 
+type HalfProps = Props & { side: 'top' | 'bottom'; shade?: Animated.AnimatedInterpolation<number> };
+
 /** A whole face seen through a window half its height. The gap between two halves is the hinge. */
-function Half({ text, width, look, side }: Props & { side: 'top' | 'bottom' }): ReactElement {
+function Half({ text, width, look, side, shade }: HalfProps): ReactElement {
   const height = Math.round(width * CARD_SHAPE);
   const fontSize = Math.round(width * 0.66);
   const face = {
@@ -45,6 +48,9 @@ function Half({ text, width, look, side }: Props & { side: 'top' | 'bottom' }): 
         >
           {text}
         </Text>
+        {shade && (
+          <Animated.View style={[styles.shade, { opacity: shade, borderRadius: face.borderRadius }]} />
+        )}
       </View>
     </View>
   );
@@ -63,6 +69,7 @@ function Fall({ from, onLand, ...card }: Props & { from: string; onLand: () => v
     fall.start(({ finished }) => finished && onLand());
     return () => fall.stop();
   }, [fallen, onLand]);
+  const shade = fallen.interpolate({ inputRange: [0, 0.5, 1], outputRange: [0, 0.4, 0] });
   const leaf = (angles: string[], opacities: number[]): Animated.WithAnimatedValue<ViewStyle> => ({
     opacity: fallen.interpolate({ inputRange: [0, 0.499, 0.501, 1], outputRange: opacities }),
     transform: [
@@ -77,10 +84,10 @@ function Fall({ from, onLand, ...card }: Props & { from: string; onLand: () => v
         testID="flip-leaf"
         style={[StyleSheet.absoluteFill, leaf(['0deg', '-89deg', '-89deg'], [1, 1, 0, 0])]}
       >
-        <Half {...card} text={from} side="top" />
+        <Half {...card} text={from} side="top" shade={shade} />
       </Animated.View>
       <Animated.View style={[StyleSheet.absoluteFill, leaf(['89deg', '89deg', '0deg'], [0, 0, 1, 1])]}>
-        <Half {...card} side="bottom" />
+        <Half {...card} side="bottom" shade={shade} />
       </Animated.View>
     </>
   );

@@ -1,7 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ExpandingRow, SwitchRow } from '@/components/ui/ListRow';
+import { Stack } from '@/components/ui/Stack';
+import { SPACE } from '@/constants/spacing';
 import { useSetting } from '@/stores/settings';
 import { updateFocusSetup } from '@/stores/timer';
 
@@ -9,6 +12,8 @@ import { LengthInput } from './LengthInput';
 import type { LengthForm } from './useLengthForm';
 
 const FIELDS = ['shortRestMinutes', 'longRestMinutes', 'rounds'] as const;
+
+const styles = StyleSheet.create({ fields: { marginTop: SPACE.sm } });
 
 /** The choices that only a Pomodoro has. */
 export function RoundOptions({ form }: { form: LengthForm }): ReactElement | null {
@@ -30,9 +35,11 @@ export function RoundOptions({ form }: { form: LengthForm }): ReactElement | nul
         testID="focus-rests"
         onToggle={toggle}
       >
-        {FIELDS.map((field) => (
-          <LengthInput key={field} field={field} form={form} />
-        ))}
+        <Stack gap="md" style={styles.fields}>
+          {FIELDS.map((field) => (
+            <LengthInput key={field} field={field} form={form} />
+          ))}
+        </Stack>
       </ExpandingRow>
       <SwitchRow
         icon="repeat"

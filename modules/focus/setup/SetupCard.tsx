@@ -71,7 +71,7 @@ export function SetupCard({ params, form, running }: Props): ReactElement {
         <Button
           kind={running ? 'secondary' : 'primary'}
           icon="play"
-          label={t('focus.start')}
+          label={t(running ? 'focus.startAnother' : 'focus.start')}
           disabled={!form.valid}
           anchor="focusStart"
           testID="focus-start"
