@@ -18,8 +18,8 @@ test('acceptance 6: two pauses of 2 minutes count as 2 breaks and are left out o
   await expect(shown(page, 'timer-time')).toHaveText('15:00');
   await shown(page, 'timer-end').click();
   await page.clock.resume();
-  await expect(shownText(page, /^10 min$/).first()).toBeVisible();
-  await expect(shownText(page, /^4 min$/).first()).toBeVisible();
+  await expect(shown(page, 'summary-focus')).toHaveText('10:00');
+  await expect(shown(page, 'summary-break-time')).toHaveText('04:00');
   await shown(page, 'summary-save').click();
   await expect(shown(page, 'focus-today')).toContainText('10 min today');
 });
@@ -33,7 +33,7 @@ test('a countdown survives being killed, and one that ended meanwhile opens on i
   await shown(page, 'session-bar').click();
   await expect(shown(page, 'timer-time')).toHaveText(/15:00|14:[345]\d/);
   await reopenLater(page, 30);
-  await expect(shown(page, 'summary-save')).toBeVisible();
+  await expect(shown(page, 'summary-focus')).toHaveText('25:00');
   await reopenLater(page, 1, '/timer');
   await expect(shown(page, 'focus-today')).toContainText('25 min today');
 });
@@ -50,9 +50,9 @@ test('a Pomodoro left overnight earns one round, on the day and in the zone wher
   const reopened = await inTokyo.newPage();
   await reopened.clock.install({ time: new Date('2027-01-14T08:00:00-05:00') });
   await reopened.goto('/timer');
-  await expect(shown(reopened, 'summary-save')).toBeVisible();
-  await expect(shownText(reopened, /^25 min$/).first()).toBeVisible();
-  await expect(shownText(reopened, /Jan(uary)? 13|Yesterday/).first()).toBeVisible();
+  await expect(shown(reopened, 'summary-focus')).toHaveText('25:00');
+  await expect(shown(reopened, 'summary-break-time')).toHaveText('05:00');
+  await expect(shownText(reopened, /Jan 13, 2027 · 11:00\sPM/)).toBeVisible();
   await inTokyo.close();
 });
 
