@@ -53,7 +53,7 @@ export function LinkedPlan({ plan, onChange }: Props): ReactElement {
             onPress={pick}
           >
             <Icon name="target" ink="accent" />
-            <Text preset="strong" numberOfLines={2} style={styles.title}>
+            <Text preset="label" numberOfLines={2} style={styles.title}>
               {plan.title}
             </Text>
           </Touchable>
