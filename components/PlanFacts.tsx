@@ -13,7 +13,14 @@ import { Chip } from './ui/Chip';
 import { Icon, type IconName } from './ui/Icon';
 import { Row } from './ui/Stack';
 
-type Props = { occurrence: Occurrence; overdue: boolean; withDay: boolean };
+type Props = {
+  occurrence: Occurrence;
+  /** Whether it is overdue, or was until its check-in, whose result then takes the mark's place. */
+  late: boolean;
+  withDay: boolean;
+};
+
+const RESULT_TONES = { completed: 'green', failed: 'red' } as const;
 
 function Sign({ icon, label }: { icon: IconName; label: string }): ReactElement {
   return (
@@ -24,20 +31,20 @@ function Sign({ icon, label }: { icon: IconName; label: string }): ReactElement 
 }
 
 /** The chips under a plan's title. */
-export function PlanFacts({ occurrence, overdue, withDay }: Props): ReactElement {
+export function PlanFacts({ occurrence, late, withDay }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { date, startTime, endTime, allDay, priority } = occurrence;
+  const { date, startTime, endTime, allDay, priority, result } = occurrence;
   const total = useData((data) => stepsOf(data, occurrence).length);
   const done = useData((data) => stepsOf(data, occurrence).filter((step) => step.done).length);
   const times = allDay ? [] : [startTime, endTime].flatMap((time) => (time ? format.time(time) : []));
   return (
     <Row wrap gap="xs">
       <Chip label={t('priorities.short', { priority })} tone={PRIORITY_TONES[priority]} />
-      {overdue && <Chip label={t('plans.overdue')} tone="amber" />}
-      {occurrence.result === 'failed' && <Chip label={t('checkIn.failed')} tone="red" />}
-      {occurrence.skipped && <Chip label={t('planRow.skipped')} />}
+      {late && !result && <Chip label={t('plans.overdue')} tone="amber" />}
+      {late && result && <Chip label={t(`checkIn.${result}`)} tone={RESULT_TONES[result]} />}
+      {occurrence.skipped && !result && <Chip label={t('planRow.skipped')} />}
       {withDay && date ? <Chip label={format.relativeDay(date, today)} /> : null}
       {times.length > 0 && <Chip label={times.join(' – ')} tone="accent" />}
       {total > 0 && (

@@ -32,12 +32,13 @@ type Props = {
 };
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
+  card: { overflow: 'hidden' },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
-  main: { flexDirection: 'row', alignItems: 'center' },
-  opener: { flex: 1, minHeight: LAYOUT.touch, paddingVertical: 10, gap: SPACE.xs, justifyContent: 'center' },
-  absent: { width: LAYOUT.touch },
-  actions: { marginTop: -10, rowGap: 0 },
+  opener: { paddingLeft: SPACE.lg, paddingRight: SPACE.md, paddingTop: SPACE.md, paddingBottom: 10, gap: 6 },
+  // The buttons lie over the opener's corner, so that the chips have the card's whole width.
+  title: { marginRight: 3 * LAYOUT.touch - SPACE.md },
+  buttons: { position: 'absolute', top: 1, right: SPACE.xs, flexDirection: 'row' },
+  actions: { marginTop: -10, paddingHorizontal: SPACE.lg, rowGap: 0 },
 });
 
 function PlanCard({ occurrence, withDay = false, children }: Props): ReactElement {
@@ -53,22 +54,22 @@ function PlanCard({ occurrence, withDay = false, children }: Props): ReactElemen
   return (
     <View testID="plan-row" style={[card.surface, styles.card]}>
       <View style={[styles.stripe, { backgroundColor: stripe }]} />
-      <View style={styles.main}>
-        <Touchable testID="plan-open" style={styles.opener} onPress={() => openPlan(occurrence)}>
+      <Touchable testID="plan-open" style={styles.opener} onPress={() => openPlan(occurrence)}>
+        <View style={styles.title}>
           <PlanTitle occurrence={occurrence} preset="strong" lines={3} />
-          <PlanFacts occurrence={occurrence} overdue={overdue} withDay={withDay} />
-        </Touchable>
-        {isOpen(occurrence) ? (
+        </View>
+        <PlanFacts occurrence={occurrence} late={wasOverdue} withDay={withDay} />
+      </Touchable>
+      <View style={styles.buttons}>
+        {isOpen(occurrence) && (
           <IconButton
             bare
             icon="play"
             ink="accent"
             label={t('planRow.startFocus', { title })}
-            testID="plan-focus"
+            testID="plan-row-focus"
             onPress={() => focusOn(occurrence)}
           />
-        ) : (
-          <View style={styles.absent} />
         )}
         {skipped && !result ? (
           <IconButton

@@ -5,7 +5,6 @@ import type { Occurrence, WallClock } from './occurrences';
 
 /** The Timeline lists every occurrence for this many days; beyond them, a series shows only if it has none nearer. */
 export const TIMELINE_DAYS = 8;
-export const OVERDUE_ROWS_FOLDED = 3;
 
 export type TimelineMark =
   | { mark: 'overdue'; items: readonly AgendaItem[] }
@@ -18,7 +17,7 @@ export type TimelineLine = AgendaItem | TimelineMark;
 export function timelineLines(
   items: readonly AgendaItem[],
   { today, time }: WallClock,
-  allOverdue: boolean,
+  overdueRows: number,
 ): TimelineLine[] {
   const overdue = items.filter(({ group }) => group === 'overdue');
   const todays = items.filter(({ group }) => group === 'today');
@@ -27,7 +26,7 @@ export function timelineLines(
   );
   const lines: TimelineLine[] = [
     ...(overdue.length > 0 ? [{ mark: 'overdue', items: overdue } as const] : []),
-    ...(allOverdue ? overdue : overdue.slice(0, OVERDUE_ROWS_FOLDED)),
+    ...overdue.slice(0, overdueRows),
     { mark: 'day', day: today },
     ...begun,
     { mark: todays.length > 0 ? 'now' : 'nothing' },

@@ -9,6 +9,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { LAYOUT, SPACE } from '@/constants/spacing';
+import { daysBetween } from '@/domain/dates';
 import type { AgendaItem } from '@/domain/plans/agenda';
 import { isOverdue, type Occurrence } from '@/domain/plans/occurrences';
 import { openPlan } from '@/hooks/openPlan';
@@ -16,7 +17,7 @@ import { themedStyles } from '@/hooks/useTheme';
 import { useClock, useToday } from '@/stores/clock';
 import { useFormat } from '@/stores/locale';
 
-import { MissedButton } from './MissedButton';
+import { MissedButton, MissedWords } from './MissedButton';
 import { openSheet } from './openSheet';
 import { isMissedRow } from './useAgenda';
 
@@ -39,12 +40,14 @@ const useStyles = themedStyles((theme) => ({
   buttons: { flexDirection: 'row', marginLeft: 'auto' },
 }));
 
-/** Today's plans say their time, and others their day. */
+/** Today's plans say their time, the coming week's their weekday, and others their date. */
 function useWhen({ date, startTime, allDay }: Occurrence): string | null {
   const format = useFormat();
   const today = useToday();
   if (!date) return null;
-  return date === today && startTime && !allDay ? format.time(startTime) : format.relativeDay(date, today);
+  const ahead = daysBetween(today, date);
+  if (ahead === 0 && startTime && !allDay) return format.time(startTime);
+  return ahead > 0 && ahead < 7 ? format.date(date, 'weekdayShort') : format.relativeDay(date, today);
 }
 
 function RescheduleButton({ occurrence, narrow }: { occurrence: Occurrence; narrow: boolean }): ReactElement {
@@ -77,6 +80,7 @@ export const CompactRow = memo(function CompactRow({
   const late = useClock((clock) => isOverdue({ ...occurrence, result: null }, clock));
   const { result } = occurrence;
   const tone = group === 'today' && !result ? 'accent' : undefined;
+  const since = result ? when : t('planRow.overdueSince', { when });
   const reschedule = late && !result && <RescheduleButton occurrence={occurrence} narrow={narrow} />;
   return (
     <View testID="plan-row" style={styles.row}>
@@ -88,7 +92,7 @@ export const CompactRow = memo(function CompactRow({
         <PlanTitle occurrence={occurrence} preset="label" lines={2} />
         {late && (
           <Text preset="caption" ink={result ? 'muted' : 'amber'} numberOfLines={1}>
-            {result ? when : t('planRow.overdueSince', { when })}
+            {narrow && isMissedRow(item) ? <MissedWords occurrence={occurrence} fallback={since} /> : since}
           </Text>
         )}
       </Touchable>

@@ -12,13 +12,14 @@ import { RADIUS, SPACE } from '@/constants/spacing';
 import { wash } from '@/constants/theme';
 import type { Occurrence } from '@/domain/plans/occurrences';
 import { themedStyles } from '@/hooks/useTheme';
+import { ignoreClickAfterDrag } from '@/services/dragClick';
 import { haptic } from '@/services/haptics';
 import { toggleCheckIn } from '@/stores/checkIns';
 import { deletePlan } from '@/stores/planEdits';
 
 const START = 20;
 const COMMIT = 80;
-const REACH = 140;
+const REACH = 150;
 const RETURN = { damping: 20, stiffness: 150, mass: 1, overshootClamping: true };
 
 const useStyles = themedStyles((theme) => ({
@@ -64,9 +65,11 @@ export function SwipeRow({
   const [swiping, setSwiping] = useState(false);
   const moved = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-  const commit = (rightwards: boolean): void => {
+  const finish = (distance: number): void => {
+    ignoreClickAfterDrag();
+    if (Math.abs(distance) < COMMIT) return;
     haptic('medium');
-    if (rightwards) toggleCheckIn(occurrence, 'completed');
+    if (distance > 0) toggleCheckIn(occurrence, 'completed');
     else void deletePlan(occurrence);
   };
   const pan = Gesture.Pan()
@@ -83,7 +86,7 @@ export function SwipeRow({
     })
     .onEnd(({ translationX }, released) => {
       'worklet';
-      if (released && Math.abs(translationX) >= COMMIT) scheduleOnRN(commit, translationX > 0);
+      if (released) scheduleOnRN(finish, translationX);
       offset.set(
         withSpring(0, RETURN, (finished) => {
           'worklet';

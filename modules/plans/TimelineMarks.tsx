@@ -11,7 +11,6 @@ import { LAYOUT, RADIUS, SPACE } from '@/constants/spacing';
 import { wash } from '@/constants/theme';
 import { type Day, daysBetween } from '@/domain/dates';
 import { type AgendaItem, overdueOneOffs } from '@/domain/plans/agenda';
-import { OVERDUE_ROWS_FOLDED } from '@/domain/plans/timeline';
 import { themedStyles } from '@/hooks/useTheme';
 import { useClock, useToday } from '@/stores/clock';
 import { useFormat } from '@/stores/locale';
@@ -96,9 +95,9 @@ function MoveAllButton({ items }: { items: readonly AgendaItem[] }): ReactElemen
   );
 }
 
-type OverdueProps = { items: readonly AgendaItem[]; open: boolean; onToggle: () => void };
+type OverdueProps = { items: readonly AgendaItem[]; folded: number; open: boolean; onToggle: () => void };
 
-export function OverdueHeading({ items, open, onToggle }: OverdueProps): ReactElement {
+export function OverdueHeading({ items, folded, open, onToggle }: OverdueProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const title = (
@@ -113,7 +112,7 @@ export function OverdueHeading({ items, open, onToggle }: OverdueProps): ReactEl
   );
   return (
     <Row wrap style={styles.overdue}>
-      {items.length > OVERDUE_ROWS_FOLDED ? (
+      {items.length > folded ? (
         <Touchable aria-expanded={open} testID="overdue-toggle" style={styles.toggle} onPress={onToggle}>
           {title}
           <Icon name={open ? 'chevron-up' : 'chevron-down'} ink="muted" />

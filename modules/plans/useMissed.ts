@@ -6,12 +6,12 @@ import { missedCount } from '@/domain/plans/missed';
 import { useData } from '@/hooks/useData';
 import { useClock } from '@/stores/clock';
 
-/** What a series missed: the count, as a bare figure ("30+"), and in words. */
-export function useMissed(plan: Plan): { count: number; figure: string; label: string } {
+/** What a series missed: as a count and in words. */
+export function useMissed(plan: Plan): { count: number; label: string } {
   const { t } = useTranslation();
   const clock = useClock();
   const count = useData((data) => missedCount(data, plan, clock));
   const limit = LIMITS.missedLookBack;
-  if (count > limit) return { count, figure: `${limit}+`, label: t('missed.many', { limit }) };
-  return { count, figure: String(count), label: count > 0 ? t('missed.count', { count }) : t('missed.none') };
+  if (count > limit) return { count, label: t('missed.many', { limit }) };
+  return { count, label: count > 0 ? t('missed.count', { count }) : t('missed.none') };
 }

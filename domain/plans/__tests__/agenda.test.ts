@@ -219,8 +219,8 @@ describe('check-ins', () => {
 });
 
 describe('the timeline', () => {
-  const lines = (data, clock, allOverdue = false) =>
-    timelineLines(createAgendaReader(TIMELINE_DAYS)(data, clock), clock, allOverdue).map((line) =>
+  const lines = (data, clock, overdueRows = 3) =>
+    timelineLines(createAgendaReader(TIMELINE_DAYS)(data, clock), clock, overdueRows).map((line) =>
       line.mark
         ? `[${line.mark === 'day' ? (line.day?.slice(5) ?? 'undated') : line.mark}]`
         : line.occurrence.title,
@@ -240,7 +240,7 @@ describe('the timeline', () => {
     expect(lines(data, at('01-13')).join(' ')).toBe(
       '[overdue] Late 4 Late 3 Late 2 [01-13] 08:00 [now] 14:00 [01-14] Class [01-18] Class [03-01] Exam [undated] Someday',
     );
-    expect(lines(data, at('01-13', '14:00'), true).slice(4, 9)).toEqual([
+    expect(lines(data, at('01-13', '14:00'), Infinity).slice(4, 9)).toEqual([
       'Late 1',
       '[01-13]',
       '08:00',

@@ -1,0 +1,200 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { impactAsync, notificationAsync } from 'expo-haptics';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { PlanTitle } from '@/components/PlanTitle';
+import { mergeChanges } from '@/domain/data/change';
+import { HOUR, MINUTE } from '@/domain/dates';
+import { getData } from '@/stores/data';
+import { killApp, launchApp, seed, tap, typeInto, wait } from '@/testing/app';
+import { aPlan, aSeries } from '@/testing/records';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+}));
+// Every row draws a title, so its renders tell which rows were drawn.
+jest.mock('@/components/PlanTitle', () => ({
+  PlanTitle: jest.fn(jest.requireActual('@/components/PlanTitle').PlanTitle),
+}));
+
+const TODAY = '2027-01-13';
+
+async function launchWith(...puts) {
+  await seed(mergeChanges(puts.map((put) => ({ put }))));
+  await launchApp();
+}
+const rows = () => screen.queryAllByTestId('plan-row');
+const rowOf = (title) => within(rows().find((row) => within(row).queryByText(title)));
+const drawnTitles = () => [
+  ...new Set(jest.mocked(PlanTitle).mock.calls.map(([props]) => props.occurrence.title)),
+];
+
+async function press(scope, testId) {
+  fireEvent.press(scope.getByTestId(testId));
+  await wait();
+}
+
+async function swipe(plan, translationX) {
+  act(() =>
+    fireGestureHandler(getByGestureTestId(`swipe-${plan.id}`), [{ translationX: 0 }, { translationX }]),
+  );
+  await wait(500);
+}
+
+test('✓ sets a check-in, ✗ replaces it, the same again clears it, and undo brings it back for good', async () => {
+  await launchWith({ plans: [aPlan({ title: 'Essay', date: TODAY })] });
+  const state = () => [
+    getData().plans.all()[0].status,
+    ...getData()
+      .checkIns.all()
+      .map(({ result }) => result),
+  ];
+  await tap('check-in-completed');
+  expect(state()).toEqual(['done', 'completed']);
+  expect(notificationAsync).toHaveBeenCalledWith('success');
+  expect(screen.getAllByTestId('quadrant-count')[0]).toHaveTextContent('0');
+  await tap('check-in-failed');
+  expect(state()).toEqual(['failed', 'failed']);
+  await tap('check-in-failed');
+  expect(state()).toEqual(['open']);
+  await tap('toast-action');
+  await wait(500);
+
+  killApp();
+  await launchApp();
+  expect(screen.getByTestId('check-in-failed')).toBeChecked();
+  expect(screen.getByTestId('check-in-completed')).not.toBeChecked();
+});
+
+test.each(['quadrants', 'timeline'])(
+  'the %s draw few of 300 rows, and a check-in draws its own only',
+  async (view) => {
+    const plans = Array.from({ length: 300 }, (_, n) =>
+      aPlan({ title: `Plan ${n}`, date: TODAY, priority: 1 + (n % 4) }),
+    );
+    await launchWith({ plans }, aSeries({ title: 'Run', date: '2020-01-01' }));
+    await tap(`view-${view}`);
+    await wait(1000);
+    expect(rows().length).toBeLessThan(50);
+    jest.mocked(PlanTitle).mockClear();
+    await press(rowOf('Plan 4'), 'check-in-completed');
+    expect(drawnTitles()).toEqual(['Plan 4']);
+  },
+);
+
+test('an open screen turns a plan overdue and rolls over at midnight, with no tap', async () => {
+  jest.setSystemTime(new Date('2027-01-13T23:57:00-05:00'));
+  await launchWith({
+    plans: [
+      aPlan({ title: 'Call', date: TODAY, startTime: '23:00', endTime: '23:58' }),
+      aPlan({ title: 'Essay', date: TODAY }),
+      aPlan({ title: 'Finished', date: TODAY, status: 'done' }),
+    ],
+  });
+  expect(screen.queryByText(/Overdue/)).toBeNull();
+  await wait(MINUTE);
+  expect(rowOf('Call').getByRole('button', { name: 'Reschedule' })).toBeOnTheScreen();
+  expect(rowOf('Essay').queryByText(/Overdue/)).toBeNull();
+  await wait(2 * MINUTE);
+  expect(rowOf('Essay').getByText('Overdue · Yesterday')).toBeOnTheScreen();
+  expect(screen.queryByText('Finished')).toBeNull();
+});
+
+test('each missed day can be checked in, moved or skipped, and the rest skipped at once', async () => {
+  await launchWith(aSeries({ title: 'Run', date: '2027-01-08' }));
+  expect(screen.getByText('5 missed')).toBeOnTheScreen();
+  await tap('plan-missed');
+  const day = (index) => within(screen.getAllByTestId('missed-row')[index]);
+  await press(day(1), 'check-in-completed');
+  await press(day(2), 'missed-skip');
+  await press(day(3), 'missed-move');
+  await tap('day-today');
+  expect(screen.getByRole('heading', { name: '2 missed' })).toBeOnTheScreen();
+  await press(day(2), 'missed-undo');
+  await tap('missed-skip-all');
+  expect(screen.getByTestId('toast')).toHaveTextContent(/3 days skipped/);
+  expect(screen.queryByTestId('plan-missed')).toBeNull();
+  expect(screen.getAllByText('Today')).toHaveLength(2);
+  await tap('toast-action');
+  expect(screen.getByText('3 missed')).toBeOnTheScreen();
+});
+
+test('the timeline is remembered, folds what is overdue, moves it to today and goes back a day', async () => {
+  const late = [1, 2, 3, 4].map((n) => aPlan({ title: `Late ${n}`, date: `2027-01-0${n}` }));
+  await launchWith({ plans: [...late, aPlan({ title: 'Finished', date: '2027-01-12', status: 'done' })] });
+  await tap('view-timeline');
+  await wait(500);
+  killApp();
+  await launchApp();
+  expect(rows()).toHaveLength(3);
+  await tap('overdue-toggle');
+  expect(rows()).toHaveLength(4);
+  await tap('overdue-move-all');
+  expect(screen.queryByText('Overdue')).toBeNull();
+  expect(screen.getByTestId('timeline-progress')).toHaveTextContent('0 of 4 done');
+  await tap('timeline-previous');
+  expect(screen.getByTestId('timeline-progress')).toHaveTextContent('1 of 1 done');
+  expect(rowOf('Finished').getByTestId('check-in-completed')).toBeChecked();
+});
+
+test('a swipe commits past 80: right completes, and left deletes into Recently deleted', async () => {
+  const plan = aPlan({ title: 'Essay', date: TODAY });
+  await launchWith({ plans: [plan] });
+  await tap('view-timeline');
+  await swipe(plan, 79);
+  expect(screen.getByTestId('check-in-completed')).not.toBeChecked();
+  await swipe(plan, 80);
+  expect(screen.getByTestId('check-in-completed')).toBeChecked();
+  expect(impactAsync).toHaveBeenCalledWith('medium');
+  await swipe(plan, -80);
+  expect(screen.getByText('No plans yet')).toBeOnTheScreen();
+  await tap('plans-deleted');
+  expect(screen.getByText('30 days left')).toBeOnTheScreen();
+  await tap('deleted-restore');
+  await tap('back');
+  expect(rowOf('Essay').getByTestId('check-in-completed')).toBeChecked();
+});
+
+test('a deleted plan goes with its steps after 30 days, or sooner once confirmed', async () => {
+  const deleted = (title, hours) =>
+    aPlan({ title, deleted: true, deletedAt: new Date(Date.now() - hours * HOUR).toISOString() });
+  const plans = [deleted('Expired', 30 * 24), deleted('Kept', 30 * 24 - 1)];
+  await launchWith({
+    plans,
+    steps: [{ id: 's', planId: plans[0].id, title: 'Step', done: false, order: 0 }],
+  });
+  expect(
+    getData()
+      .plans.all()
+      .map(({ title }) => title),
+  ).toEqual(['Kept']);
+  expect(getData().steps.size()).toBe(0);
+  await tap('plans-deleted');
+  expect(screen.getByText('1 day left')).toBeOnTheScreen();
+  await tap('deleted-purge');
+  expect(getData().plans.size()).toBe(1);
+  await tap('confirm');
+  expect(getData().plans.size()).toBe(0);
+});
+
+test('search finds a plan finished long ago, and says when nothing matches', async () => {
+  await launchWith({ plans: [aPlan({ title: 'Café rota', date: '2025-03-01', status: 'done' })] });
+  expect(screen.queryByText('No plans yet')).toBeNull();
+  await tap('plans-search');
+  await typeInto('plan-search', 'CAFE');
+  expect(rowOf('Café rota').getByText('Mar 1, 2025')).toBeOnTheScreen();
+  await typeInto('plan-search', 'tea');
+  expect(screen.getByText('Nothing found')).toBeOnTheScreen();
+});
+
+test('a quadrant opens to the full screen, where a session is two taps from a row', async () => {
+  const plan = aPlan({ title: 'Essay', date: TODAY, priority: 2 });
+  await launchWith({ plans: [plan, aPlan({ title: 'Other' })] });
+  await tap('quadrant-open-2');
+  expect(rows()).toHaveLength(1);
+  await tap('plan-row-focus');
+  await tap('focus-start');
+  expect(getData().timers.all()).toMatchObject([{ planId: plan.id }]);
+});
