@@ -1,7 +1,22 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui/Screen';
+import { Header } from '@/components/ui/Header';
+import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { WidgetHelp } from '@/modules/widgets/WidgetHelp';
+import { WidgetPreviews } from '@/modules/widgets/WidgetPreviews';
+import { WidgetStylePicker } from '@/modules/widgets/WidgetStylePicker';
 
 export function WidgetsHelpScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header back title={t('widgets.title')} />
+      <ScrollBody>
+        <WidgetPreviews />
+        <WidgetStylePicker />
+        <WidgetHelp />
+      </ScrollBody>
+    </Screen>
+  );
 }

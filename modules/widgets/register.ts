@@ -1,1 +1,3 @@
-export {};
+import { surfaces } from '@/services/widgets/surfaces';
+
+surfaces.register();

@@ -1,0 +1,56 @@
+import { StackActions } from '@react-navigation/native';
+
+import { localTime } from '@/domain/dates';
+import type { Occurrence } from '@/domain/plans/occurrences';
+import { standingOccurrence } from '@/domain/reminders/reminders';
+import { snoozeEnd, withSnooze } from '@/domain/reminders/snooze';
+import { openTimer } from '@/hooks/focusOn';
+import { navigationRef, type StackParams } from '@/hooks/navigation';
+import { t } from '@/services/i18n';
+import { thisMoment } from '@/services/ids';
+import { notifier } from '@/services/notifier/notifier';
+import type { NoticeResponse } from '@/services/notifier/types';
+import { showToast } from '@/services/toast';
+import { setCheckIn } from '@/stores/checkIns';
+import { commit, getData, loadHistory } from '@/stores/data';
+import { useLocale } from '@/stores/locale';
+import { getTimer } from '@/stores/timer';
+import { offerUndo } from '@/stores/undo';
+
+function openPlan({ planId, occurrenceDate }: Occurrence): void {
+  const params = { planId, occurrenceDate: occurrenceDate ?? undefined };
+  const route = navigationRef.getCurrentRoute();
+  const editing = route?.name === 'PlanEditor' ? (route.params as StackParams['PlanEditor']) : undefined;
+  if (editing?.planId === planId && editing.occurrenceDate === params.occurrenceDate) return;
+  // Pushed, because navigating would reuse an editor that is open and lose what is typed there.
+  navigationRef.dispatch(StackActions.push('PlanEditor', params));
+}
+
+function checkIn(occurrence: Occurrence): void {
+  offerUndo(t('reminders.checkedIn', { title: occurrence.title }), setCheckIn(occurrence, 'completed'));
+}
+
+function snooze(occurrence: Occurrence): void {
+  const moment = thisMoment();
+  const time = useLocale.getState().format.time(localTime(snoozeEnd(moment.now)));
+  offerUndo(t('reminders.snoozed', { time }), commit(withSnooze(getData(), occurrence, moment)));
+}
+
+const ACTIONS = { open: openPlan, done: checkIn, snooze };
+
+/** A session that has ended meanwhile shows its summary by itself. */
+function showSession(): void {
+  if (getTimer() && navigationRef.getCurrentRoute()?.name !== 'FlipClock') openTimer();
+}
+
+export async function respond({ action, notice }: NoticeResponse): Promise<void> {
+  const { id, planId, occurrenceDate } = notice;
+  if (planId === null) return showSession();
+  // Android leaves a notification on screen after one of its buttons is pressed.
+  notifier.dismiss(id).catch(() => {});
+  const find = (): Occurrence | null => standingOccurrence(getData(), { planId, occurrenceDate });
+  // A plan that was settled long ago is not in memory at launch.
+  const occurrence = find() ?? (await loadHistory().then(find));
+  if (occurrence) ACTIONS[action](occurrence);
+  else showToast({ message: t('reminders.gone') });
+}

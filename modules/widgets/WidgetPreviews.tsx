@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useCardStyles } from '@/components/ui/Card';
+import { Row, Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/spacing';
+import { widgetContentOn } from '@/domain/widgets/snapshot';
+import { WIDGET_PALETTES } from '@/domain/widgets/styles';
+import { useTables } from '@/hooks/useData';
+import { useTheme } from '@/hooks/useTheme';
+import { useToday } from '@/stores/clock';
+import { useFormat } from '@/stores/locale';
+
+import { useWidgetStyle } from './useWidgetStyle';
+import { widgetWording } from './wording';
+
+const ROWS = 3;
+
+const styles = StyleSheet.create({
+  previews: { alignItems: 'stretch' },
+  tile: { padding: SPACE.md, gap: SPACE.xs, justifyContent: 'space-between' },
+  today: { minHeight: 140, flexGrow: 3, flexBasis: 200 },
+  counter: { flexGrow: 1, flexBasis: 120 },
+  grow: { flex: 1 },
+  mark: { minWidth: 14 },
+});
+
+/** Both widgets with the user's own plans and counter, in the chosen style. */
+export function WidgetPreviews(): ReactElement {
+  const { t } = useTranslation();
+  const data = useTables('plans', 'repeatRules', 'checkIns', 'overrides', 'focusSessions', 'counters');
+  const { today, counter } = widgetContentOn(data, useToday(), widgetWording(t, useFormat()));
+  const palette = WIDGET_PALETTES[useWidgetStyle()][useTheme().scheme];
+  const tile = [useCardStyles().surface, styles.tile, { backgroundColor: palette.background }];
+  const [text, muted, accent] = [
+    { color: palette.text },
+    { color: palette.muted },
+    { color: palette.accent },
+  ];
+  return (
+    <Row wrap role="group" aria-label={t('widgets.preview')} style={styles.previews}>
+      <View testID="widget-today" style={[tile, styles.today]}>
+        <Stack gap="xs">
+          <Row>
+            <Text preset="label" style={[accent, styles.grow]}>
+              {today.heading}
+            </Text>
+            <Text preset="caption" style={muted}>
+              {today.progress}
+            </Text>
+          </Row>
+          {today.rows.slice(0, ROWS).map((row, index) => (
+            <Row key={index} gap="xs">
+              <Text preset="small" style={[accent, styles.mark]}>
+                {row.mark}
+              </Text>
+              <Text preset="label" numberOfLines={1} style={[row.settled ? muted : text, styles.grow]}>
+                {row.title}
+              </Text>
+              <Text preset="caption" style={muted}>
+                {row.time}
+              </Text>
+            </Row>
+          ))}
+          {today.empty ? (
+            <Text preset="small" style={text}>
+              {today.empty}
+            </Text>
+          ) : null}
+        </Stack>
+        <Text preset="caption" style={muted}>
+          {today.focus}
+        </Text>
+      </View>
+      <View testID="widget-counter" style={[tile, styles.counter]}>
+        <Stack gap="xs">
+          {counter.heading ? (
+            <Text preset="caption" style={muted}>
+              {counter.heading}
+            </Text>
+          ) : null}
+          <Text preset="strong" numberOfLines={3} style={text}>
+            {counter.title}
+          </Text>
+        </Stack>
+        <Text preset="subheading" style={accent}>
+          {counter.count}
+        </Text>
+      </View>
+    </Row>
+  );
+}

@@ -1,0 +1,25 @@
+import { create } from 'zustand';
+
+import { notifier } from '@/services/notifier/notifier';
+import type { Permission } from '@/services/notifier/types';
+
+type Notifications = {
+  /** Null until the device has been asked. */
+  permission: Permission | null;
+  /** Whether a reminder or timer is waiting to ring. */
+  needed: boolean;
+  /** The system's prompt, in this launch. */
+  prompt: 'unasked' | 'open' | 'answered';
+};
+
+export const useNotifications = create<Notifications>(() => ({
+  permission: null,
+  needed: false,
+  prompt: 'unasked',
+}));
+
+export async function askForNotifications(): Promise<void> {
+  useNotifications.setState({ prompt: 'open' });
+  const permission = await notifier.askPermission().catch(() => useNotifications.getState().permission);
+  useNotifications.setState({ permission, prompt: 'answered' });
+}
