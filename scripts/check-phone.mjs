@@ -1,3 +1,119 @@
-import { run } from './run.mjs';
+// Checks all that can be checked of the phone builds with no native SDK. `--config` leaves out the bundles.
+import assert from 'node:assert/strict';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  symlinkSync,
+} from 'node:fs';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
 
-run('npx expo export --platform ios --platform android --output-dir dist-phone');
+import { install, run } from './run.mjs';
+
+const MOST_ANDROID_BYTECODE = 6_000_000;
+const WIDGETS = ['Today', 'Counter'];
+
+/** docs/PHONE.md gives the reason for each. */
+const ANDROID_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'DETECT_SCREEN_CAPTURE',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
+  'SCHEDULE_EXACT_ALARM',
+  'USE_BIOMETRIC',
+  'USE_EXACT_ALARM',
+  'USE_FINGERPRINT',
+  'VIBRATE',
+];
+
+install();
+const { XML } = createRequire(import.meta.url)('expo/config-plugins');
+const scratch = mkdtempSync(join(tmpdir(), 'check-phone-'));
+process.on('exit', () => rmSync(scratch, { recursive: true, force: true }));
+
+const read = (...path) => readFileSync(join(scratch, ...path), 'utf8');
+
+function prebuild() {
+  for (const name of ['app.config.ts', 'package.json', 'plugins', 'locales', 'assets/images']) {
+    cpSync(name, join(scratch, name), { recursive: true });
+  }
+  symlinkSync(resolve('node_modules'), join(scratch, 'node_modules'), 'junction');
+  run(`npx expo prebuild "${scratch}" --no-install`, { CI: '1' });
+}
+
+async function permissionsIn(path) {
+  const { manifest } = await XML.readXMLAsync({ path });
+  return (manifest?.['uses-permission'] ?? []).map(({ $ }) => ({
+    name: $['android:name'].replace('android.permission.', ''),
+    removed: $['tools:node'] === 'remove',
+  }));
+}
+
+/** As Gradle merges them: the app's and its installed libraries', less those that the app removes. */
+async function mergedPermissions(appManifest) {
+  const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'));
+  const libraries = Object.keys(packages)
+    .filter(Boolean)
+    .map((folder) => join(folder, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync);
+  const all = (await Promise.all([appManifest, ...libraries].map(permissionsIn))).flat();
+  const removed = new Set(all.filter((each) => each.removed).map(({ name }) => name));
+  return [...new Set(all.map(({ name }) => name))].filter((name) => !removed.has(name)).sort();
+}
+
+async function checkAndroid() {
+  const path = 'android/app/src/main/AndroidManifest.xml';
+  assert.deepEqual(await mergedPermissions(join(scratch, path)), ANDROID_PERMISSIONS);
+  const manifest = read(path);
+  assert.deepEqual(manifest.match(/(?<=foregroundServiceType=")\w+/g), ['mediaPlayback']);
+  assert.deepEqual(manifest.match(/(?<=<receiver android:name="\.widget\.)\w+/g), WIDGETS);
+  assert.match(manifest, /android:scheme="focusplanner"/);
+  assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=1024$/m);
+}
+
+function checkIos() {
+  const info = read('ios/FocusPlanner/Info.plist').replace(/\s+/g, '');
+  assert.deepEqual(info.match(/NS\w+(?=UsageDescription)/g), ['NSFaceID', 'NSPhotoLibrary']);
+  assert.match(info, /UIBackgroundModes<\/key><array><string>audio<\/string><\/array>/);
+  assert.match(info, /RCTAsyncStorageExcludeFromBackup<\/key><false\/>/);
+  assert.match(info, /NSSupportsLiveActivities<\/key><true\/>/);
+  assert.match(info, /UIInterfaceOrientationLandscapeLeft/);
+  assert.deepEqual(read('ios/FocusPlanner/FocusPlanner.entitlements').match(/(?<=<key>)[^<]+/g), [
+    'com.apple.security.application-groups',
+  ]);
+  assert.match(read('ios/FocusPlanner.xcodeproj/project.pbxproj'), /ExpoWidgetsTarget\.appex/);
+  assert.deepEqual(read('ios/ExpoWidgetsTarget/index.swift').match(/\w+(?=\(\))/g), [
+    ...WIDGETS,
+    'WidgetLiveActivity',
+  ]);
+}
+
+function checkBundles() {
+  const output = join(scratch, 'bundles');
+  run(`npx expo export --platform ios --platform android --output-dir "${output}"`);
+  for (const platform of ['ios', 'android']) {
+    const folder = join(output, '_expo/static/js', platform);
+    const files = readdirSync(folder).filter((name) => name.endsWith('.hbc'));
+    const bytes = files.reduce((sum, name) => sum + statSync(join(folder, name)).size, 0);
+    console.log(`Hermes bytecode for ${platform}: ${(bytes / 1e6).toFixed(2)} MB`);
+    assert.ok(bytes > 0, `No bytecode for ${platform}`);
+    if (platform === 'android')
+      assert.ok(bytes <= MOST_ANDROID_BYTECODE, 'The Android bytecode is over 6 MB');
+  }
+}
+
+prebuild();
+await checkAndroid();
+checkIos();
+console.log('Permissions, background modes, widget targets and the storage cap are as intended.');
+if (!process.argv.includes('--config')) checkBundles();
