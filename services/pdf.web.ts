@@ -5,7 +5,6 @@ export async function sharePdf(html: string, name: string): Promise<void> {
   // Not every browser says when printing is over, so a frame stays until the next one.
   document.getElementById(FRAME_ID)?.remove();
   const frame = Object.assign(document.createElement('iframe'), { id: FRAME_ID, title: name, srcdoc: html });
-  frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
   frame.setAttribute('aria-hidden', 'true');
   frame.tabIndex = -1;
   frame.style.cssText = 'position:fixed;width:0;height:0;border:0';

@@ -60,6 +60,7 @@ export function reportHtml({ language, kicker, title, figures, charts, notes }: 
     ({ label, text }) => `<div class="note"><small>${escaped(label)}</small>${escaped(text)}</div>`,
   );
   return `<!DOCTYPE html><html lang="${escaped(language)}"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escaped(title)}</title><style>${STYLE}</style></head><body>
 <p class="kicker">${escaped(kicker)}</p><h1>${escaped(title)}</h1><div class="figures">${figuresHtml}</div>
