@@ -21,5 +21,8 @@ export function toggleCheckIn(ref: OccurrenceRef, tapped: CheckInResult): void {
   const occurrence = findOccurrence(getData(), ref);
   if (!occurrence) return;
   const result = occurrence.result === tapped ? null : tapped;
-  offerUndo(t(`checkIn.toast.${result ?? 'cleared'}`, { title: occurrence.title }), setCheckIn(ref, result));
+  const undo = setCheckIn(ref, result);
+  const message = t(`checkIn.toast.${result ?? 'cleared'}`, { title: occurrence.title });
+  // The mark is drawn in this frame, and the toast in the next.
+  requestAnimationFrame(() => setTimeout(() => offerUndo(message, undo)));
 }

@@ -12,13 +12,19 @@ import {
 import { ruleOf, type WallClock } from './occurrences';
 import { isSameOccurrence } from './sameOccurrence';
 
-type Sources = { rule: unknown; checkIns: unknown; overrides: unknown };
-type Known = Sources & { outlook: Outlook; items: AgendaItem[] };
+type Known = { rule: unknown; checkIns: unknown; overrides: unknown; clock: WallClock; items: AgendaItem[] };
 
 export type AgendaReader = (data: Data, clock: WallClock) => readonly AgendaItem[];
 
 const isSameItem = (a: AgendaItem, b: AgendaItem): boolean =>
   a.group === b.group && isSameOccurrence(a.occurrence, b.occurrence);
+
+/** As a day goes on, the only thing that changes group is last night's plan, when it ends. */
+function holdsAt({ clock: then, items }: Known, now: WallClock): boolean {
+  if (then === now) return true;
+  if (then.today !== now.today || now.time < then.time) return false;
+  return !items.some(({ group, occurrence }) => group === 'today' && occurrence.date !== now.today);
+}
 
 /**
  * Keeps the sorted agenda from one call to the next, and works out again only the plans whose records changed.
@@ -45,20 +51,15 @@ export function createAgendaReader(dayCount: number): AgendaReader {
       const checkIns = data.checkIns.by('plan', plan.id);
       const overrides = data.overrides.by('plan', plan.id);
       const old = known.get(plan);
-      if (
-        old?.outlook === outlook &&
-        old.rule === rule &&
-        old.checkIns === checkIns &&
-        old.overrides === overrides
-      )
-        continue;
+      const unchanged = old && old.rule === rule && old.checkIns === checkIns && old.overrides === overrides;
+      if (unchanged && holdsAt(old, clock)) continue;
       const before = old?.items ?? [];
       const items = agendaItemsOf(data, plan, outlook).map(
         (item) => before.find((each) => isSameItem(each, item)) ?? item,
       );
       for (const item of before) if (!items.includes(item)) gone.add(item);
       for (const item of items) if (!before.includes(item)) added.push(item);
-      known.set(plan, { outlook, rule, checkIns, overrides, items });
+      known.set(plan, { clock, rule, checkIns, overrides, items });
     }
 
     if (gone.size > 0 || added.length > 0) {

@@ -1,5 +1,3 @@
-import { useShallow } from 'zustand/react/shallow';
-
 import type { Data } from '@/domain/data/data';
 import type { Priority } from '@/domain/entities/plans';
 import type { AgendaItem } from '@/domain/plans/agenda';
@@ -20,12 +18,22 @@ export function sharedAgendaReader(dayCount: number): AgendaReader {
 
 const readQuadrants = sharedAgendaReader(1);
 
+const quadrants = new Map<Priority, { from: readonly AgendaItem[]; items: readonly AgendaItem[] }>();
+
 /** The list keeps its identity through changes in the other quadrants. */
+function quadrantOf(from: readonly AgendaItem[], priority: Priority): readonly AgendaItem[] {
+  const old = quadrants.get(priority);
+  if (old?.from === from) return old.items;
+  const fresh = from.filter(({ occurrence }) => occurrence.priority === priority && !occurrence.skipped);
+  const same = old?.items.length === fresh.length && old.items.every((item, index) => item === fresh[index]);
+  const items = same ? old.items : fresh;
+  quadrants.set(priority, { from, items });
+  return items;
+}
+
 export function useQuadrant(priority: Priority): readonly AgendaItem[] {
   const clock = useClock();
-  const belongs = ({ occurrence }: AgendaItem): boolean =>
-    occurrence.priority === priority && !occurrence.skipped;
-  return useData(useShallow((data: Data) => readQuadrants(data, clock).filter(belongs)));
+  return useData((data) => quadrantOf(readQuadrants(data, clock), priority));
 }
 
 export const useHasPlans = (): boolean =>

@@ -73,7 +73,9 @@ test('a reader that is kept gives what a new one does, after any change and as t
         act(data, each);
         expect(read(data, CLOCK)).toEqual(createAgendaReader(TIMELINE_DAYS)(data, CLOCK));
       }
-      expect(read(data, at('01-14'))).toEqual(createAgendaReader(TIMELINE_DAYS)(data, at('01-14')));
+      for (const clock of [at('01-13', '00:59'), at('01-13', '01:00'), at('01-13', '00:10'), at('01-14')]) {
+        expect(read(data, clock)).toEqual(createAgendaReader(TIMELINE_DAYS)(data, clock));
+      }
     }),
     { ...RUNS, numRuns: 60 },
   );
