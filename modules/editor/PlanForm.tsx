@@ -55,7 +55,7 @@ export function PlanForm({ opened }: { opened: Opened }): ReactElement {
           icon="play"
           kind={opened.ref ? 'primary' : 'secondary'}
           label={t('focus.start')}
-          testID="plan-focus"
+          testID="editor-focus"
           onPress={form.saveAndFocus}
         />
         {opened.ref && <ProgressCard planId={opened.ref.planId} repeats={opened.series !== null} />}

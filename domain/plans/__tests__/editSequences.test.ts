@@ -1,0 +1,138 @@
+import fc from 'fast-check';
+
+import { addDays } from '@/domain/dates';
+
+import { problemsOf, scopesFor } from '../draftChecks';
+import { withRestore } from '../removal';
+import { stepsOf } from '../steps';
+import { every, planner, stepsNamed } from './planner';
+
+const RANGE = ['2026-09-01', '2027-05-31'];
+
+const aPattern = fc.record({
+  freq: fc.constantFrom('daily', 'weekly', 'weekly', 'monthly'),
+  interval: fc.integer({ min: 1, max: 3 }),
+  byWeekday: fc.uniqueArray(fc.integer({ min: 0, max: 6 }), { maxLength: 3 }),
+});
+const anAction = (...kinds) =>
+  fc.record({
+    kind: fc.constantFrom(...kinds),
+    target: fc.nat(8),
+    scope: fc.constantFrom('one', 'future', 'future', 'all'),
+    shift: fc.integer({ min: -9, max: 9 }),
+    pattern: aPattern,
+  });
+
+/** Does what a user could, and returns what was done. The editor refuses the rest. */
+function perform(app, { kind, target, scope, shift, pattern }) {
+  const shown = app.shown(...RANGE);
+  const occurrence = shown[target % shown.length];
+  if (!occurrence) return null;
+  const date = addDays(occurrence.date, shift);
+  const direct = {
+    checkIn: () => occurrence.result || app.checkIn(occurrence, shift > 0 ? 'completed' : 'failed'),
+    move: () => app.move(occurrence, date),
+    skip: () => app.skip(occurrence),
+    remove: () => app.remove(occurrence, scope),
+  }[kind];
+  if (direct) return direct() && occurrence;
+  const opened = app.open(occurrence);
+  const fields = {
+    rename: { title: `${occurrence.title}+` },
+    steps: {
+      steps: [...stepsNamed('Another'), ...opened.draft.steps.map((step) => ({ ...step, done: true }))],
+    },
+    date: { date },
+    rule: { repeat: { ...(opened.draft.repeat ?? every('daily')), ...pattern } },
+    stop: { repeat: null },
+  }[kind];
+  const draft = { ...opened.draft, ...fields };
+  if (Object.keys(problemsOf(opened, draft)).length > 0) return null;
+  const scopes = scopesFor(opened, draft);
+  app.save(opened, fields, scopes.includes(scope) ? scope : scopes[0]);
+  return occurrence;
+}
+
+function forAnySequence(kinds, check) {
+  const actions = fc.array(anAction(...kinds), { maxLength: 14, size: 'max' });
+  fc.assert(
+    fc.property(aPattern, fc.constantFrom('01-04', '01-31'), actions, (pattern, start, sequence) => {
+      const app = planner();
+      app.add(start, { repeat: every('daily', pattern), steps: stepsNamed('Notes') });
+      check(app, sequence);
+    }),
+    { seed: 3, numRuns: 100 },
+  );
+}
+
+function restoreAll(app) {
+  for (const { id } of app.data.plans.by('kind', 'deleted')) app.apply(withRestore(app.data, id, 0));
+}
+
+test('edits, moves, splits and deletes show each occurrence once, where it was left and with its check-in', () => {
+  const view = (app) =>
+    app
+      .shown(...RANGE)
+      .map((o) => `${o.occurrenceDate} ${o.date} ${o.result}`)
+      .sort();
+  forAnySequence(
+    ['checkIn', 'checkIn', 'move', 'skip', 'remove', 'rename', 'rename', 'steps'],
+    (app, sequence) => {
+      let model = app.shown(...RANGE).map(({ date }) => ({ day: date, date, result: null }));
+      for (const action of sequence) {
+        const { kind, scope, shift } = action;
+        const members = app.shown(...RANGE);
+        const done = perform(app, action);
+        if (!done) continue;
+        const entry = model.find(({ day }) => day === done.occurrenceDate);
+        if (kind === 'checkIn') entry.result ??= shift > 0 ? 'completed' : 'failed';
+        if (kind === 'move') entry.date = addDays(entry.date, shift);
+        if (kind === 'remove') {
+          const covered = {
+            one: (day) => day === entry.day,
+            future: (day) => day >= entry.day,
+            all: () => true,
+          }[scope];
+          const ofSeries = (day) => members.some((o) => o.occurrenceDate === day && o.planId === done.planId);
+          model = model.filter(({ day, date }) => date <= RANGE[1] && !(ofSeries(day) && covered(day)));
+        }
+        const inRange = model.filter(({ date }) => date <= RANGE[1]);
+        expect(view(app)).toEqual(inRange.map(({ day, date, result }) => `${day} ${date} ${result}`).sort());
+      }
+    },
+  );
+});
+
+test('changes of date and rule too lose no check-in, leave no stray record, and leave every plan editable', () => {
+  const kinds = ['checkIn', 'checkIn', 'move', 'remove', 'rename', 'steps', 'date', 'date', 'rule', 'stop'];
+  forAnySequence(kinds, (app, sequence) => {
+    const { data } = app;
+    const results = () => data.checkIns.all().map(({ id, result }) => id + result);
+    const visible = () => app.shown(...RANGE).filter(({ result }) => result).length;
+    for (const action of sequence) {
+      const [before, shownBefore] = [results(), visible()];
+      perform(app, action);
+      expect(results()).toEqual(expect.arrayContaining(before));
+      if (action.kind !== 'remove') expect(visible()).toBeGreaterThanOrEqual(shownBefore);
+    }
+    restoreAll(app);
+    const checkIns = data.checkIns.all();
+    expect(new Set(checkIns.map((c) => c.planId + c.occurrenceDate)).size).toBe(checkIns.length);
+    const linked = [...checkIns, ...data.overrides.all(), ...data.steps.all()];
+    expect(linked.filter(({ planId }) => !data.plans.get(planId))).toEqual([]);
+    expect(data.repeatRules.size()).toBe(data.plans.by('kind', 'series').length);
+    for (const occurrence of app.shown(...RANGE).slice(0, 10)) {
+      const opened = app.open(occurrence);
+      expect(problemsOf(opened, opened.draft)).toEqual({});
+      expect(stepsOf(data, occurrence).map(({ title }) => title)).toContain('Notes');
+    }
+  });
+});
+
+test('a split with a new date or rule leaves no day in both parts', () => {
+  forAnySequence(['date', 'rule'], (app, [action]) => {
+    if (action) perform(app, { ...action, scope: 'future' });
+    const days = app.days(...RANGE);
+    expect(days).toEqual([...new Set(days)]);
+  });
+});
