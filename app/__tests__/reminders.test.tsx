@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
+import { getCalendars } from 'expo-localization';
+import { Platform } from 'react-native';
 
 import { localDay, localTime, MINUTE } from '@/domain/dates';
-import { navigationRef } from '@/hooks/navigation';
+import { goBack, navigationRef } from '@/hooks/navigation';
 import { notifier } from '@/services/notifier/notifier';
 import { surfaces } from '@/services/widgets/surfaces';
 import { commit, getData } from '@/stores/data';
@@ -11,6 +14,8 @@ import { commandTimer, endTimer, startTimer } from '@/stores/timer';
 import { killApp, launchApp, seed, setAppState, tap, tapText, wait } from '@/testing/app';
 import { device, onScreen, respondTo, scheduled } from '@/testing/recordingNotifier';
 import { aPlan, aSeries } from '@/testing/records';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 
 const TODAY = '2027-01-13';
 const essay = aPlan({ title: 'Essay', date: TODAY, startTime: '10:00', reminders: [10] });
@@ -86,6 +91,20 @@ test('a launch sets everything afresh, and a return to the app repairs what the 
   }
 });
 
+test('after a change of zone the app restarts, though not while a plan is being typed', async () => {
+  await launchWith({}, '/plan');
+  await jest.mocked(getCalendars).withImplementation(
+    () => [{ uses24hourClock: false, timeZone: 'Asia/Tokyo' }],
+    async () => {
+      await wait(MINUTE);
+      expect(reloadAppAsync).not.toHaveBeenCalled();
+      await change(goBack);
+      await wait(MINUTE);
+      expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+    },
+  );
+});
+
 test('a change of language rewords what is scheduled', async () => {
   await launchWith({ plans: [{ ...essay, date: '2027-03-05', reminders: [7 * 1440] }] });
   expect(scheduled()[0].body).toContain('Mar 5');
@@ -104,7 +123,7 @@ test('permission is asked once, when first needed, and a refusal shows the banne
   expect(screen.queryByTestId('permission-banner')).toBeNull();
 
   // Android stays willing to prompt after a first refusal.
-  await change(() => device.answer('askable'));
+  await change(() => device.answer(Platform.OS === 'android' ? 'askable' : 'blocked'));
   killApp();
   await launchApp();
   await settle();

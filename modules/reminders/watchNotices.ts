@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { correctionsFor, wantedNotices } from '@/domain/reminders/wanted';
 import { isForeground } from '@/services/appState';
 import { notifier } from '@/services/notifier/notifier';
@@ -46,7 +48,7 @@ export function watchNotices(): () => void {
     const needed = wanted.length > 0;
     const { prompt } = useNotifications.getState();
     // Android would show a refused prompt again. What is pending from an earlier launch was asked for then.
-    const askedBefore = scheduledUnder === null && pending.length > 0;
+    const askedBefore = Platform.OS === 'android' && scheduledUnder === null && pending.length > 0;
     if (prompt === 'unasked' && askedBefore) useNotifications.setState({ prompt: 'answered' });
     else if (prompt === 'unasked' && needed && foreground && permission === 'askable')
       void askForNotifications();

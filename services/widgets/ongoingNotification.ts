@@ -16,10 +16,8 @@ const SESSION = 'session';
 /** Where the app is running, this lets it reach a phase's end before the notification scheduled for it. */
 const HEAD_START = 3 * SECOND;
 
-const content = (title: string, body: string, ended: boolean): NotificationContentInput => ({
+const content = (title: string, body: string): NotificationContentInput => ({
   ...contentOf({ id: SESSION, kind: SESSION, planId: null, occurrenceDate: null, fireAt: 0, title, body }),
-  sticky: !ended,
-  autoDismiss: ended,
   sound: false,
 });
 
@@ -29,14 +27,15 @@ export async function showCard(card: SessionCard | null): Promise<void> {
   const { title, line, next } = card;
   await scheduleNotificationAsync({
     identifier: SESSION,
-    content: content(title, line, false),
+    content: { ...content(title, line), sticky: true, autoDismiss: false },
     trigger: { channelId: SESSION },
   });
   if (!next) return;
-  // It has the same id, so it takes the first one's place even with the app closed.
+  // It has the same id, so it takes the first one's place even with the app closed. Nothing then comes
+  // after it, so it can be swiped away.
   await scheduleNotificationAsync({
     identifier: SESSION,
-    content: content(title, next.line, next.ended),
+    content: { ...content(title, next.line), sticky: false, autoDismiss: next.ended },
     trigger: { type: SchedulableTriggerInputTypes.DATE, date: next.at + HEAD_START, channelId: SESSION },
   });
 }

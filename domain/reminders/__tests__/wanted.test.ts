@@ -82,6 +82,12 @@ describe('correcting the device', () => {
     });
   });
 
+  test('after a restore at 08:00, schedules 08:30 for a 09:00 plan and cancels the old set', () => {
+    const old = wanted(crowded());
+    const { cancel, schedule } = corrections({ reminders: [30] }, { pending: old }, NOW);
+    expect([cancel, schedule.map(({ fireAt }) => localTime(fireAt))]).toEqual([old, ['08:30']]);
+  });
+
   test('lets a reminder that has just come due ring, unless it is settled or long past', () => {
     const late = reminder.fireAt + SECOND;
     expect(corrections({}, { pending: [reminder] }, late)).toEqual(NOTHING);

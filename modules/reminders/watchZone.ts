@@ -1,0 +1,22 @@
+import { navigationRef } from '@/hooks/navigation';
+import { isForeground, onForeground } from '@/services/appState';
+import { adoptZone, isZoneStale } from '@/services/timeZone';
+import { useClock } from '@/stores/clock';
+import { flushData } from '@/stores/data';
+
+/** Screens with no field that could hold unsaved text. */
+const RESTFUL = ['Plans', 'Calendar', 'Me'];
+
+const isAtRest = (): boolean =>
+  isForeground() && RESTFUL.includes(navigationRef.getCurrentRoute()?.name ?? '');
+
+/** After a journey, restarts the app in the new zone at a moment when nothing can be lost by it. */
+export function watchZone(): () => void {
+  async function check(): Promise<void> {
+    if (isAtRest() && isZoneStale() && (await flushData()) && isAtRest()) await adoptZone();
+  }
+  const look = (): void => void check().catch((error: unknown) => console.warn(error));
+  look();
+  const subscriptions = [onForeground(look), useClock.subscribe(look)];
+  return () => subscriptions.forEach((stop) => stop());
+}

@@ -1,0 +1,4 @@
+// A browser follows the device's time zone by itself.
+export const isZoneStale = (): boolean => false;
+
+export const adoptZone = (): Promise<void> => Promise.resolve();
