@@ -1,16 +1,16 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LAYOUT, RADIUS } from '@/constants/spacing';
 import { wash } from '@/constants/theme';
 import type { CheckInResult } from '@/domain/entities/plans';
-import type { Occurrence } from '@/domain/plans/occurrences';
+import type { Occurrence, OccurrenceRef } from '@/domain/plans/occurrences';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { toggleCheckIn } from '@/stores/checkIns';
 
 import { Icon } from './ui/Icon';
-import { useSpring } from './ui/motion';
+import { PopIn } from './ui/PopIn';
 import { Touchable } from './ui/Touchable';
 
 const LOOKS = { completed: { icon: 'check', tone: 'green' }, failed: { icon: 'x', tone: 'red' } } as const;
@@ -29,14 +29,14 @@ const useStyles = themedStyles((theme) => ({
   fill: { ...StyleSheet.absoluteFill, margin: -1, borderRadius: RADIUS.round },
 }));
 
-type Props = { occurrence: Occurrence; result: CheckInResult; label: string };
+type Props = OccurrenceRef & { result: CheckInResult; checked: boolean; label: string };
 
-function CheckInButton({ occurrence, result, label }: Props): ReactElement {
+function CheckInButton({ planId, occurrenceDate, result, checked, label }: Props): ReactElement {
   const styles = useStyles();
   const { icon, tone } = LOOKS[result];
   const colour = useTheme().fill[tone];
-  const checked = occurrence.result === result;
-  const scale = useSpring(checked ? 1 : 0.6);
+  const [checkedFromStart, setCheckedFromStart] = useState(checked);
+  if (checkedFromStart && !checked) setCheckedFromStart(false);
   return (
     <Touchable
       role="checkbox"
@@ -46,12 +46,10 @@ function CheckInButton({ occurrence, result, label }: Props): ReactElement {
       anchor={result === 'completed' ? 'checkIn' : undefined}
       feel={result === 'completed' && !checked ? 'success' : 'light'}
       style={styles.target}
-      onPress={() => toggleCheckIn(occurrence, result)}
+      onPress={() => toggleCheckIn({ planId, occurrenceDate }, result)}
     >
       <View style={[styles.circle, checked && { borderColor: colour }]}>
-        {checked && (
-          <Animated.View style={[styles.fill, { backgroundColor: colour, transform: [{ scale }] }]} />
-        )}
+        {checked && <PopIn still={checkedFromStart} style={[styles.fill, { backgroundColor: colour }]} />}
         <Icon name={icon} size={14} ink={checked ? 'onFill' : 'muted'} />
       </View>
     </Touchable>
@@ -67,15 +65,18 @@ export function CheckInButtons({
   name?: string;
 }): ReactElement {
   const { t } = useTranslation();
+  const { planId, occurrenceDate } = occurrence;
   const title = name ?? occurrence.title;
+  const button = (result: CheckInResult, checked: boolean): ReactElement => (
+    <CheckInButton
+      {...{ planId, occurrenceDate, result, checked }}
+      label={t(`checkIn.label.${result}`, { title })}
+    />
+  );
   return (
     <>
-      <CheckInButton occurrence={occurrence} result="failed" label={t('checkIn.label.failed', { title })} />
-      <CheckInButton
-        occurrence={occurrence}
-        result="completed"
-        label={t('checkIn.label.completed', { title })}
-      />
+      {button('failed', occurrence.result === 'failed')}
+      {button('completed', occurrence.result === 'completed')}
     </>
   );
 }

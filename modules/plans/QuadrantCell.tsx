@@ -14,6 +14,7 @@ import { navigate } from '@/hooks/navigation';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 
 import { CompactRow } from './CompactRow';
+import { STEADY_CELLS } from './steadyCells';
 import { keyOfItem, useQuadrant } from './useAgenda';
 
 type Props = {
@@ -80,6 +81,7 @@ export function QuadrantCell({ priority, narrow, rows, endRoom = 0 }: Props): Re
       <CellHead priority={priority} number={items.filter(({ occurrence }) => !occurrence.result).length} />
       {items.length > 0 ? (
         <FlatList
+          {...STEADY_CELLS}
           data={items}
           keyExtractor={keyOfItem}
           renderItem={renderItem}

@@ -5,6 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useBodyProps } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/spacing';
 
+import { STEADY_CELLS } from './steadyCells';
+
 const styles = StyleSheet.create({ content: { gap: 0 }, root: { flex: 1 }, gap: { height: SPACE.sm } });
 
 /** A screen's long list of full-width rows, which may be swiped. */
@@ -14,6 +16,7 @@ export function RowList<Item>(props: FlatListProps<Item>): ReactElement {
     <GestureHandlerRootView style={styles.root}>
       <FlatList
         {...body}
+        {...STEADY_CELLS}
         // A list's estimate of what it has not drawn leaves a flex gap out, so the rows are parted by views.
         contentContainerStyle={[body.contentContainerStyle, styles.content]}
         ItemSeparatorComponent={Gap}
