@@ -100,7 +100,8 @@ function checkIos() {
 
 function checkBundles() {
   const output = join(scratch, 'bundles');
-  run(`npx expo export --platform ios --platform android --output-dir "${output}"`);
+  // With source maps, Hermes leaves debugging tables out of the bytecode, as it does in an Android release build.
+  run(`npx expo export --platform ios --platform android --source-maps --output-dir "${output}"`);
   for (const platform of ['ios', 'android']) {
     const folder = join(output, '_expo/static/js', platform);
     const files = readdirSync(folder).filter((name) => name.endsWith('.hbc'));
