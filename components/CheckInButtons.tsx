@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,8 +35,6 @@ function CheckInButton({ planId, occurrenceDate, result, checked, label }: Props
   const styles = useStyles();
   const { icon, tone } = LOOKS[result];
   const colour = useTheme().fill[tone];
-  const [checkedFromStart, setCheckedFromStart] = useState(checked);
-  if (checkedFromStart && !checked) setCheckedFromStart(false);
   return (
     <Touchable
       role="checkbox"
@@ -49,7 +47,7 @@ function CheckInButton({ planId, occurrenceDate, result, checked, label }: Props
       onPress={() => toggleCheckIn({ planId, occurrenceDate }, result)}
     >
       <View style={[styles.circle, checked && { borderColor: colour }]}>
-        {checked && <PopIn still={checkedFromStart} style={[styles.fill, { backgroundColor: colour }]} />}
+        <PopIn shown={checked} style={[styles.fill, { backgroundColor: colour }]} />
         <Icon name={icon} size={14} ink={checked ? 'onFill' : 'muted'} />
       </View>
     </Touchable>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -14,7 +14,9 @@ const styles = StyleSheet.create({
   } as ViewStyle,
 });
 
-export function PopIn({ still, style }: PopInProps): ReactElement {
+export function PopIn({ shown, style }: PopInProps): ReactElement | null {
   const reduced = useReducedMotion();
-  return <View style={[style, !still && !reduced && styles.pop]} />;
+  const [still, setStill] = useState(shown);
+  if (still && !shown) setStill(false);
+  return shown ? <View style={[style, !still && !reduced && styles.pop]} /> : null;
 }
