@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
+import { SPACE } from '@/constants/spacing';
 import { addDays, type Day } from '@/domain/dates';
 import { useToday } from '@/stores/clock';
 
@@ -27,10 +28,12 @@ const SHORTCUTS = [
 /** Six weeks under a title and the weekdays, held open so that nothing jumps when the month arrives. */
 const MONTH_HEIGHT = 332;
 
+const styles = StyleSheet.create({ pill: { flexGrow: 1, paddingHorizontal: SPACE.xs } });
+
 const useLoaded = create<Partial<typeof import('./MonthPicker')>>(() => ({}));
 
 /** A month to pick a day from. Its library loads on first use; failing that, the platform's picker stands in. */
-export function LazyMonth(props: MonthPickerProps): ReactElement {
+function LazyMonth(props: MonthPickerProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { MonthPicker } = useLoaded();
@@ -59,18 +62,25 @@ export function DayPicker({ value, onChange, onClear }: Props): ReactElement {
   const today = useToday();
   return (
     <Stack>
-      <Row wrap role="radiogroup" aria-label={t('editor.date')}>
+      <Row wrap gap="xs" role="radiogroup" aria-label={t('editor.date')}>
         {SHORTCUTS.map(({ days, label, testID }) => (
           <Pill
             key={days}
             label={t(label)}
             testID={testID}
+            style={styles.pill}
             selected={value === addDays(today, days)}
             onPress={() => onChange(addDays(today, days))}
           />
         ))}
         {onClear && (
-          <Pill label={t('dayPicker.noDate')} testID="day-none" selected={!value} onPress={onClear} />
+          <Pill
+            label={t('dayPicker.noDate')}
+            testID="day-none"
+            style={styles.pill}
+            selected={!value}
+            onPress={onClear}
+          />
         )}
       </Row>
       <LazyMonth value={value} onChange={onChange} />

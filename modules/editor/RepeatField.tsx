@@ -18,7 +18,10 @@ import type { FieldProps } from './useDraft';
 const styles = StyleSheet.create({
   label: { flex: 1 },
   interval: { width: 72, textAlign: 'center' },
-  weekday: { paddingHorizontal: SPACE.xs },
+  choices: { gap: SPACE.xs, marginTop: SPACE.xs },
+  choice: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  week: { gap: 2 },
+  weekday: { flexGrow: 1, maxWidth: 96, paddingHorizontal: 2 },
 });
 
 const MONTHS_OF_A_TERM = 3;
@@ -59,7 +62,7 @@ function Weekdays({ rule, start, onChange }: RuleProps): ReactElement {
   const toggled = (weekday: number): number[] =>
     chosen.includes(weekday) ? chosen.filter((other) => other !== weekday) : [...chosen, weekday];
   return (
-    <Row wrap gap="xs">
+    <Row wrap style={styles.week}>
       {weekdaysFrom(weekStart).map((weekday) => (
         <Pill
           key={weekday}
@@ -85,11 +88,12 @@ export function RepeatField({ draft, start, onChange }: FieldProps & { start: Da
   const change = (fields: Partial<Repeat>): void => onChange({ repeat: { ...(repeat ?? fresh), ...fields } });
   return (
     <>
-      <Row wrap role="radiogroup" aria-label={t('repeat.title')}>
+      <Row wrap role="radiogroup" aria-label={t('repeat.title')} style={styles.choices}>
         <Pill
           label={t('repeat.never')}
           testID="repeat-never"
           selected={!repeat}
+          style={styles.choice}
           onPress={() => onChange({ repeat: null })}
         />
         {repeatSchema.shape.freq.options.map((freq) => (
@@ -98,6 +102,7 @@ export function RepeatField({ draft, start, onChange }: FieldProps & { start: Da
             label={t(`repeat.freq.${freq}`)}
             testID={`repeat-${freq}`}
             selected={repeat?.freq === freq}
+            style={styles.choice}
             onPress={() => change({ freq })}
           />
         ))}

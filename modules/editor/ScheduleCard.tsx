@@ -22,7 +22,7 @@ import { useWords } from './words';
 type Section = 'date' | 'time' | 'repeat' | 'reminders';
 type Props = FieldProps & { opened: Opened; problems: Problems };
 
-const styles = StyleSheet.create({ card: { paddingVertical: SPACE.xs, gap: 0 } });
+const styles = StyleSheet.create({ card: { paddingVertical: SPACE.xs, gap: SPACE.xs } });
 
 const DATES_SHOWN = 3;
 

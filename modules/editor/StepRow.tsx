@@ -41,7 +41,8 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: 'transparent',
   },
   done: { color: theme.ink.muted, textDecorationLine: 'line-through' },
-  below: { paddingLeft: LAYOUT.touch, paddingRight: SPACE.sm, paddingVertical: SPACE.xs },
+  note: { paddingLeft: LAYOUT.touch, paddingRight: SPACE.sm },
+  actions: { justifyContent: 'flex-end', paddingHorizontal: SPACE.sm },
 }));
 
 /** A step. Its handle drags it, and a tap on the handle shows buttons for the same and more. */
@@ -90,12 +91,12 @@ export function StepRow({ step, position, open, onChange, onMove, ...props }: Pr
         </GestureDetector>
       </Row>
       {step.promoted && (
-        <Row style={styles.below}>
+        <Row style={styles.note}>
           <Chip tone="accent" icon="corner-up-right" label={t('steps.promoted')} />
         </Row>
       )}
       {open && (
-        <Row wrap gap="xs" style={styles.below}>
+        <Row wrap gap="xs" style={styles.actions}>
           <IconButton
             icon="arrow-up"
             label={t('steps.up')}

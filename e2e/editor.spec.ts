@@ -1,0 +1,89 @@
+import { expect, openApp, reopen, shown, shownText, test } from './app';
+import { savePlan, startPlan } from './steps/editor';
+
+const ON_THE_TITLE = { position: { x: 20, y: 14 } };
+
+test('acceptance 5: "this and future" from Friday keeps earlier titles, and earlier sessions stay linked', async ({
+  page,
+}) => {
+  await openApp(page);
+  await startPlan(page, 'Read');
+  await shown(page, 'plan-repeat').click();
+  await shown(page, 'repeat-daily').click();
+  await expect(shown(page, 'plan-repeat')).toContainText('Next: Today · Tomorrow · Fri, Jan 15');
+  await shown(page, 'editor-focus').click();
+  await expect(shown(page, 'timer-time')).toBeVisible();
+  await page.clock.fastForward('10:00');
+  await shown(page, 'timer-end').click();
+  await shown(page, 'summary-save').click();
+
+  await reopen(page, '/calendar/day/2027-01-15');
+  await shown(page, 'calendar-plan').click();
+  await shown(page, 'plan-title').fill('Write');
+  await savePlan(page, 'future');
+  await expect(shown(page, 'calendar-plan')).toContainText('Write');
+  await shown(page, 'calendar-next').click();
+  await expect(shown(page, 'calendar-plan')).toContainText('Write');
+
+  await reopen(page, '/calendar/day/2027-01-14');
+  await expect(shown(page, 'calendar-plan')).toContainText('Read');
+  await shown(page, 'calendar-previous').click();
+  await expect(shown(page, 'calendar-session')).toContainText('Read');
+  await shown(page, 'calendar-plan').click();
+  await expect(shown(page, 'plan-title')).toHaveValue('Read');
+  await expect(shown(page, 'plan-focused')).toContainText('10 min');
+});
+
+test('Enter applies what the title says, even before its reader has loaded', async ({ page }) => {
+  let deliver = () => {};
+  const asked = new Promise<void>((resolve) => (deliver = resolve));
+  await page.route(/readTitle/, (route) => asked.then(() => route.continue()));
+  await openApp(page);
+  await startPlan(page, 'Essay draft tomorrow 3pm p1');
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Enter');
+  deliver();
+  await shown(shown(page, 'quadrant-1'), 'plan-open').click(ON_THE_TITLE);
+  await expect(shown(page, 'plan-title')).toHaveValue('Essay draft');
+  await expect(shown(page, 'plan-date')).toContainText('Tomorrow');
+  await expect(shown(page, 'plan-time')).toContainText(/3:00\sPM/);
+});
+
+test('steps are typed one after another and dragged into order, and a day is picked from the month', async ({
+  page,
+}) => {
+  await openApp(page);
+  await startPlan(page, 'Exam');
+  await shown(page, 'plan-date').click();
+  await shown(page, 'day-2027-01-28').click();
+  await shown(page, 'step-add').click();
+  await page.keyboard.type('Read\nRevise\nRest\n\n');
+  const titles = () => shown(page, 'step-title').evaluateAll((fields) => fields.map((field) => field.value));
+  await expect.poll(titles).toEqual(['Read', 'Revise', 'Rest']);
+
+  await shown(page, 'step-handle').first().hover();
+  const last = await shown(page, 'step-handle').last().boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(last.x + 20, last.y + 30, { steps: 12 });
+  await page.mouse.up();
+  await savePlan(page);
+  await shown(page, 'plan-open').click(ON_THE_TITLE);
+  await expect.poll(titles).toEqual(['Revise', 'Rest', 'Read']);
+  await expect(shown(page, 'plan-date')).toContainText('Thu, Jan 28');
+});
+
+test('a title of 200 characters fits at 320 wide, and a longer one is refused but kept', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page);
+  await startPlan(page, '');
+  const title = shown(page, 'plan-title');
+  await expect(shown(page, 'priority-4')).toBeInViewport({ ratio: 1 });
+  await title.fill('学'.repeat(201));
+  await shown(page, 'plan-save').click();
+  await expect(shownText(page, 'The limit is 200 characters.')).toBeInViewport();
+  await expect(title).toHaveValue('学'.repeat(201));
+  await title.fill('😀'.repeat(200));
+  expect(await title.evaluate((field) => field.scrollHeight - field.clientHeight)).toBeLessThanOrEqual(1);
+  await savePlan(page);
+  await expect(shown(page, 'plan-row')).toContainText('😀'.repeat(200));
+});
