@@ -1,7 +1,19 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { LockGate } from '@/components/LockGate';
+import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { CategoryList } from '@/modules/memos/categories/CategoryList';
 
 export function CategoriesScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header back title={t('memoCategories.title')} />
+      <LockGate>
+        <CategoryList />
+      </LockGate>
+    </Screen>
+  );
 }

@@ -1,7 +1,23 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Screen } from '@/components/ui/Screen';
+import type { ScreenProps } from '@/hooks/navigation';
+import { MemoWriter } from '@/modules/memos/writing/MemoWriter';
+import { newId } from '@/services/ids';
+import { useDataStore } from '@/stores/data';
 
-export function MemoEditorScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+export function MemoEditorScreen({ route: { params } }: ScreenProps<'MemoEditor'>): ReactElement {
+  const [freshId] = useState(newId);
+  const datasetId = useDataStore((state) => state.datasetId);
+  const id = params?.memoId ?? freshId;
+  return (
+    <Screen>
+      <MemoWriter
+        key={`${datasetId}/${id}`}
+        id={id}
+        isNew={id === freshId}
+        categoryId={params?.categoryId ?? null}
+      />
+    </Screen>
+  );
 }

@@ -1,7 +1,39 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { LockGate } from '@/components/LockGate';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { navigate } from '@/hooks/navigation';
+import { MemoBrowser } from '@/modules/memos/browse/MemoBrowser';
+import { useMemoUpkeep } from '@/modules/memos/useMemoUpkeep';
+import { UpgradeCard } from '@/modules/premium/UpgradeCard';
 
 export function MemosScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  useMemoUpkeep();
+  return (
+    <Screen>
+      <Header kicker={t('memos.kicker')} title={t('tabs.Memos')}>
+        <IconButton
+          icon="folder"
+          label={t('memoCategories.title')}
+          testID="memo-categories"
+          onPress={() => navigate('Categories')}
+        />
+        <IconButton
+          icon="trash-2"
+          label={t('memos.recentlyDeleted')}
+          testID="memos-deleted"
+          onPress={() => navigate('RecentlyDeleted')}
+        />
+      </Header>
+      <LockGate>
+        <MemoBrowser>
+          <UpgradeCard />
+        </MemoBrowser>
+      </LockGate>
+    </Screen>
+  );
 }

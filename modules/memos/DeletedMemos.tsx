@@ -1,3 +1,60 @@
-export function DeletedMemos(): null {
-  return null;
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DeletedRow } from '@/components/DeletedRow';
+import { LockGate } from '@/components/LockGate';
+import { Button } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { deletedMemos } from '@/domain/memos/deleted';
+import { useData, useHistoryLoaded } from '@/hooks/useData';
+
+import { purgeMemos, restoreMemo } from './removal';
+import { useMemoUpkeep } from './useMemoUpkeep';
+
+const PAGE = 20;
+
+function Rows(): ReactElement {
+  const { t } = useTranslation();
+  const loaded = useHistoryLoaded();
+  const memos = deletedMemos(useData((data) => data.memos.all()));
+  const [shown, setShown] = useState(PAGE);
+  if (!loaded || memos.length === 0) {
+    return (
+      <Text preset="small" ink="muted">
+        {t(loaded ? 'memos.noneDeleted' : 'common.loading')}
+      </Text>
+    );
+  }
+  return (
+    <>
+      {memos.slice(0, shown).map(({ id, title, deletedAt }) => (
+        <DeletedRow
+          key={id}
+          title={title || t('memos.untitled')}
+          deletedAt={deletedAt}
+          onRestore={() => restoreMemo(id)}
+          onPurge={() => purgeMemos([id])}
+        />
+      ))}
+      {memos.length > shown && (
+        <Button kind="plain" label={t('memos.showMore')} onPress={() => setShown(shown + PAGE)} />
+      )}
+    </>
+  );
+}
+
+export function DeletedMemos(): ReactElement {
+  const { t } = useTranslation();
+  useMemoUpkeep();
+  return (
+    <Stack>
+      <Text preset="subheading" role="heading" aria-level={2}>
+        {t('tabs.Memos')}
+      </Text>
+      <LockGate inline>
+        <Rows />
+      </LockGate>
+    </Stack>
+  );
 }

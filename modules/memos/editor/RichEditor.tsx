@@ -1,0 +1,53 @@
+'use dom';
+
+import type { Editor } from '@tiptap/core';
+import { type CSSProperties, type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { createEditor } from './createEditor';
+import { styleSheet } from './styles';
+import { Toolbar } from './Toolbar';
+import type { EditorProps } from './types';
+
+/** The text and its toolbar. On a phone it runs in a web view, on a clear ground above the paper. */
+export default function RichEditor(props: EditorProps): ReactElement {
+  const { labels, scheme, language, textScale, ruling, keyboardDismissals, pickPhotos } = props;
+  const page = useRef<HTMLDivElement>(null);
+  const [editor, setEditor] = useState<Editor | null>(null);
+
+  const load = useEffectEvent(() => props.load());
+  const open = useEffectEvent((json: string) => {
+    const created = page.current && createEditor(page.current, json, props, labels);
+    if (!created) void props.onUnsupported();
+    setEditor(created);
+    return created;
+  });
+  useEffect(() => {
+    let wanted = true;
+    const opening = load().then((json) => (wanted ? open(json) : null));
+    return () => {
+      wanted = false;
+      void opening.then((created) => created?.destroy());
+    };
+  }, []);
+
+  // The page shrinks when the keyboard or a panel opens, and the caret must stay in view.
+  useEffect(() => {
+    if (!editor || !page.current) return undefined;
+    const watcher = new ResizeObserver(() => editor.isFocused && editor.commands.scrollIntoView());
+    watcher.observe(page.current);
+    return () => watcher.disconnect();
+  }, [editor]);
+
+  useEffect(() => {
+    if (keyboardDismissals > 0) page.current?.querySelector<HTMLElement>('.tiptap')?.blur();
+  }, [keyboardDismissals]);
+
+  const variables = { '--scale': textScale, '--ruling': ruling ?? 'transparent' } as CSSProperties;
+  return (
+    <div className="memo" lang={language} style={variables}>
+      <style>{styleSheet(scheme)}</style>
+      <div ref={page} className={ruling ? 'memo-page memo-ruled' : 'memo-page'} />
+      {editor && <Toolbar editor={editor} labels={labels} pickPhotos={pickPhotos} />}
+    </div>
+  );
+}

@@ -1,0 +1,27 @@
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
+import type { ButtonHTMLAttributes, ReactElement } from 'react';
+
+type Props = ButtonHTMLAttributes<HTMLButtonElement> & {
+  label: string;
+  icon?: keyof typeof glyphs;
+  active?: boolean;
+};
+
+/** A toolbar button. Pressing it leaves the caret, and the keyboard, where they are. */
+export function Tool({ label, icon, active, children, ...props }: Props): ReactElement {
+  return (
+    <button
+      type="button"
+      className="memo-tool"
+      aria-label={label}
+      title={label}
+      aria-pressed={active}
+      onMouseDown={(event) => event.preventDefault()}
+      {...props}
+    >
+      <span aria-hidden className={icon && 'memo-icon'}>
+        {icon ? String.fromCodePoint(glyphs[icon]) : children}
+      </span>
+    </button>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ChainedCommands, Editor } from '@tiptap/core';
+
+import type { Font, Hue } from '@/domain/memos/formats';
+
+import type { Labels } from './types';
+
+const TOGGLES = [
+  'bold',
+  'italic',
+  'underline',
+  'strike',
+  'bulletList',
+  'orderedList',
+  'taskList',
+  'blockquote',
+] as const;
+
+/** What is active at the caret, and what can be done there. */
+export type FormatState = Record<(typeof TOGGLES)[number] | 'canUndo' | 'canRedo', boolean> & {
+  heading: number | null;
+  font: Font | null;
+  colour: Hue | null;
+  highlight: Hue | null;
+  /** The type of the innermost list item. */
+  item: string | null;
+};
+
+export type PanelProps = { state: FormatState; labels: Labels; chain: () => ChainedCommands };
+
+function itemAt({ state: { selection } }: Editor): string | null {
+  for (let depth = selection.$from.depth; depth > 0; depth--) {
+    const { name } = selection.$from.node(depth).type;
+    if (name === 'listItem' || name === 'taskItem') return name;
+  }
+  return null;
+}
+
+export function formatState({ editor }: { editor: Editor }): FormatState {
+  const toggles = Object.fromEntries(TOGGLES.map((name) => [name, editor.isActive(name)]));
+  return {
+    ...(toggles as Record<(typeof TOGGLES)[number], boolean>),
+    heading: editor.getAttributes('heading').level ?? null,
+    font: editor.getAttributes('font').name ?? null,
+    colour: editor.getAttributes('colour').name ?? null,
+    highlight: editor.getAttributes('highlight').name ?? null,
+    item: itemAt(editor),
+    canUndo: editor.can().undo(),
+    canRedo: editor.can().redo(),
+  };
+}

@@ -1,0 +1,84 @@
+import { LAYOUT, RADIUS, SPACE } from '@/constants/spacing';
+import { type Scheme, THEMES, wash } from '@/constants/theme';
+import { HIGHLIGHTS, HUES, TEXT_COLOURS } from '@/domain/memos/formats';
+
+import { DIVIDER_STYLES } from './dividers';
+import { FONT_STYLES } from './fonts';
+
+const PAGE = `
+.memo { position: absolute; inset: 0; display: flex; flex-direction: column; color: var(--text);
+  --line: calc(28px * var(--scale)); -webkit-tap-highlight-color: transparent; -webkit-text-size-adjust: 100%; }
+.memo * { box-sizing: border-box; }
+.memo-page { flex: 1; min-height: 0; overflow: hidden auto; overscroll-behavior: contain; }
+.memo .tiptap { min-height: 100%; padding: ${SPACE.lg}px ${SPACE.xl}px var(--line); outline: none;
+  font-size: calc(17px * var(--scale)); line-height: var(--line); overflow-wrap: anywhere; caret-color: var(--accent); }
+.memo .tiptap :is(p, h1, h2, h3, ul, ol, blockquote) { margin: 0; }
+.memo .tiptap :is(h1, h2, h3) { font-weight: 700; line-height: 1.35; padding: 0.2em 0; }
+.memo h1 { font-size: 1.6em; }
+.memo h2 { font-size: 1.3em; }
+.memo h3 { font-size: 1.1em; }
+.memo :is(ul, ol) { padding-left: 1.6em; }
+.memo blockquote { padding-left: ${SPACE.md}px; border-left: 3px solid var(--accent); }
+.memo mark { color: inherit; border-radius: 3px; }
+.memo .is-editor-empty:first-child::before { content: attr(data-placeholder); color: var(--muted);
+  float: left; height: 0; pointer-events: none; }
+
+.memo ul[data-type='taskList'] { list-style: none; padding: 0; }
+.memo li[data-checked] { display: flex; align-items: flex-start; }
+.memo li[data-checked] > div { flex: 1; min-width: 0; padding: ${SPACE.sm}px 0; }
+.memo li[data-checked] > label { position: relative; flex: none; display: grid; place-items: center; cursor: pointer;
+  width: ${LAYOUT.touch}px; height: calc(var(--line) + ${SPACE.lg}px); margin-left: -${SPACE.md}px; }
+.memo li[data-checked] input { width: 20px; height: 20px; margin: 0; accent-color: var(--fill); color-scheme: var(--scheme); }
+.memo li[data-checked='true'] > div > p { color: var(--muted); text-decoration: line-through; }
+
+.memo [data-divider] { display: block; height: var(--line); margin: ${SPACE.xs}px 0; border: 0; background: var(--accent); }
+.memo hr.ProseMirror-selectednode { background: var(--text); }
+.memo .ProseMirror-gapcursor::after { border-color: var(--accent); }
+.memo figure { position: relative; display: grid; place-items: center; min-height: 160px; margin: ${SPACE.sm}px 0;
+  border-radius: ${RADIUS.input}px; background: var(--raised); overflow: hidden; }
+.memo figure img { display: block; max-width: 100%; }
+.memo figure[data-missing]::before { content: attr(data-missing); color: var(--muted); padding: ${SPACE.lg}px; }
+.memo figure button { display: none; position: absolute; top: ${SPACE.sm}px; right: ${SPACE.sm}px;
+  min-height: ${LAYOUT.touch}px; padding: 0 ${SPACE.md}px; border: 1px solid var(--border); border-radius: ${RADIUS.input}px;
+  background: var(--surface); color: var(--text); font: inherit; font-size: 14px; cursor: pointer; }
+.memo figure.ProseMirror-selectednode { outline: 3px solid var(--accent); }
+.memo figure.ProseMirror-selectednode button { display: block; }
+
+.memo-ruled .tiptap { display: flex; flex-direction: column; }
+.memo-ruled .tiptap::after { content: ''; flex: 1; }
+.memo-ruled .tiptap p, .memo-ruled .tiptap::after {
+  background: linear-gradient(to top, var(--ruling) 1px, transparent 1px) 0 0 / 100% var(--line); }
+`;
+
+const TOOLBAR = `
+.memo-toolbar { flex: none; padding: 2px ${SPACE.xs}px; border-top: 1px solid var(--border); background: var(--surface);
+  -webkit-user-select: none; user-select: none; }
+.memo-toolbar p { margin: ${SPACE.sm}px; color: var(--muted); font-size: 14px; text-align: center; }
+.memo-tools { display: flex; max-width: 480px; margin: 0 auto; }
+.memo-tool { flex: 1; min-width: ${LAYOUT.touch}px; min-height: ${LAYOUT.touch}px; padding: 0; display: grid; place-items: center;
+  border: 2px solid var(--surface); border-radius: ${RADIUS.input}px; background: none; color: var(--text);
+  font: inherit; font-size: 17px; cursor: pointer; touch-action: manipulation; }
+.memo-tool:active { transform: scale(0.97); opacity: 0.85; }
+.memo-tool:disabled { opacity: 0.35; cursor: default; }
+.memo-tool:is([aria-pressed='true'], [aria-expanded='true']) { color: var(--accent); background: var(--wash);
+  box-shadow: inset 0 0 0 1px var(--fill); }
+.memo-icon { font: 19px/1 MemoIcons; }
+.memo-ink { display: block; width: 18px; line-height: 18px; border-bottom: 3px solid; }
+.memo-swatch { display: grid; place-items: center; width: 26px; height: 26px; border-radius: 50%; color: var(--text); font-size: 14px; }
+.memo-swatch[data-colour] { background: currentColor; }
+.memo-fonts .memo-tool { font-size: 14px; overflow-wrap: anywhere; }
+.memo-dividers { flex-wrap: wrap; }
+.memo-dividers .memo-tool { flex-basis: 33%; place-items: center stretch; padding: 0 ${SPACE.sm}px; }
+.memo-dividers [data-divider] { height: 24px; }
+`;
+
+export function styleSheet(scheme: Scheme): string {
+  const { ink, fill, surface, raised, border } = THEMES[scheme];
+  const theme = `.memo { --scheme: ${scheme}; --text: ${ink.text}; --muted: ${ink.muted}; --accent: ${ink.accent};
+    --fill: ${fill.accent}; --wash: ${wash(fill.accent)}; --surface: ${surface}; --raised: ${raised}; --border: ${border}; }`;
+  const hues = HUES.map(
+    (hue) => `.memo [data-colour='${hue}'] { color: ${TEXT_COLOURS[scheme][hue]}; }
+      .memo [data-highlight='${hue}'] { background: ${HIGHLIGHTS[scheme][hue]}; }`,
+  );
+  return [FONT_STYLES, theme, PAGE, TOOLBAR, DIVIDER_STYLES, ...hues].join('\n');
+}

@@ -1,0 +1,98 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Stack';
+import { LAYOUT, SPACE } from '@/constants/spacing';
+import { openTab } from '@/hooks/navigation';
+import { useData } from '@/hooks/useData';
+import { themedStyles } from '@/hooks/useTheme';
+
+import { CategorySheet } from '../categories/CategorySheet';
+import { PaperSheet } from '../paper/PaperSheet';
+import { deleteMemo } from '../removal';
+import type { Draft, Look } from './draft';
+import { MemoPage } from './MemoPage';
+import { useKeyboardShown } from './useKeyboardShown';
+
+type Props = { draft: Draft; look: Look; onRestyle: (look: Look) => void };
+
+const useStyles = themedStyles((theme) => ({
+  header: { paddingHorizontal: LAYOUT.gutter, paddingVertical: SPACE.md },
+  category: { flex: 1, alignItems: 'flex-start', paddingHorizontal: SPACE.xs },
+  foot: { backgroundColor: theme.surface },
+}));
+
+const showList = (): void => openTab('Memos');
+
+/** A memo under its controls. */
+export function OpenMemo({ draft, look, onRestyle }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const keyboardShown = useKeyboardShown();
+  const category = useData((data) => data.categories.get(look.categoryId ?? ''));
+  const [sheet, setSheet] = useState<'category' | 'paper' | null>(null);
+  const [keyboardDismissals, setKeyboardDismissals] = useState(0);
+  // A relock unmounts this, and the draft stays.
+  useEffect(() => () => draft.save(), [draft]);
+
+  const dismissKeyboard = (): void => setKeyboardDismissals(keyboardDismissals + 1);
+  const openSheet = (name: typeof sheet): void => {
+    dismissKeyboard();
+    setSheet(name);
+  };
+  const remove = (): void => {
+    draft.save();
+    deleteMemo(draft.id);
+    showList();
+  };
+
+  const name = category?.name ?? t('memoCategories.none');
+  return (
+    <>
+      <Row gap="xs" style={styles.header}>
+        <IconButton icon="arrow-left" label={t('common.back')} testID="back" onPress={showList} />
+        <View style={styles.category}>
+          <Pill
+            icon="folder"
+            label={name}
+            aria-label={t('memoCategories.current', { name })}
+            testID="memo-category"
+            onPress={() => openSheet('category')}
+          />
+        </View>
+        <IconButton
+          icon="layers"
+          label={t('memoPapers.title')}
+          testID="memo-paper"
+          onPress={() => openSheet('paper')}
+        />
+        {keyboardShown ? (
+          <IconButton icon="check" ink="accent" label={t('common.done')} onPress={dismissKeyboard} />
+        ) : (
+          <IconButton icon="trash-2" label={t('memos.delete')} testID="memo-delete" onPress={remove} />
+        )}
+      </Row>
+      <MemoPage draft={draft} look={look} keyboardDismissals={keyboardDismissals} />
+      <View style={[styles.foot, { height: keyboardShown ? 0 : bottom }]} />
+      {sheet === 'category' && (
+        <CategorySheet
+          chosen={category?.id ?? null}
+          onChoose={(categoryId) => onRestyle({ ...look, categoryId })}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'paper' && (
+        <PaperSheet
+          {...look}
+          onChange={(fields) => onRestyle({ ...look, ...fields })}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </>
+  );
+}

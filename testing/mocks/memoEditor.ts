@@ -1,0 +1,72 @@
+/**
+ * The editor runs in a web view, so a text field stands in for it: `typeInto('memo-editor', text)` writes a
+ * paragraph for each line, and `tap('memo-add-photo')` adds what the picker returns. The real one is tested in
+ * the browser.
+ */
+jest.mock('@/modules/memos/editor/RichEditor', () => {
+  const { createElement, Fragment, useEffect, useState } = jest.requireActual('react');
+  const { Pressable, TextInput } = jest.requireActual('react-native');
+  const { photosOf, textOf, withPhotos } = jest.requireActual('@/domain/memos/document');
+  const paragraph = (text) => ({ type: 'paragraph', ...(text && { content: [{ type: 'text', text }] }) });
+
+  function RichEditor({ load, onChange, pickPhotos }) {
+    const [document, setDocument] = useState(null);
+    useEffect(() => {
+      if (!document) load().then((json) => setDocument(JSON.parse(json)));
+    }, [document, load]);
+    if (!document) return null;
+    const change = (changed) => {
+      setDocument(changed);
+      onChange(JSON.stringify(changed));
+    };
+    return createElement(
+      Fragment,
+      null,
+      createElement(TextInput, {
+        testID: 'memo-editor',
+        value: textOf(document),
+        onChangeText: (text) =>
+          change(withPhotos({ type: 'doc', content: text.split('\n').map(paragraph) }, photosOf(document))),
+      }),
+      createElement(Pressable, {
+        testID: 'memo-add-photo',
+        onPress: async () => change(withPhotos(document, await pickPhotos())),
+      }),
+    );
+  }
+  return { __esModule: true, default: RichEditor };
+});
+
+jest.mock('expo-image-picker', () => ({
+  PermissionStatus: { DENIED: 'denied' },
+  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+  getMediaLibraryPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
+}));
+
+/** An image is a file of the in-memory disk that holds its size, such as "4000x3000". */
+jest.mock('expo-image-manipulator', () => {
+  const { File, Paths } = jest.requireMock('expo-file-system');
+  const manipulate = (uri) => {
+    let resized;
+    const context = {
+      release() {},
+      resize(size) {
+        resized = size;
+        return context;
+      },
+      async renderAsync() {
+        const [width, height] = (await new File(uri).text()).split('x').map(Number);
+        if (!height) throw new Error('Could not load the image');
+        const size = resized ?? { width, height };
+        const saveAsync = async () => {
+          const file = new File(Paths.cache, 'manipulated');
+          file.write(`${size.width}x${size.height}`);
+          return { uri: file.uri, ...size };
+        };
+        return { ...size, saveAsync, release() {} };
+      },
+    };
+    return context;
+  };
+  return { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg', PNG: 'png' } };
+});
