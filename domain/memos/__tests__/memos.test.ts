@@ -1,0 +1,58 @@
+import { THEMES } from '@/constants/theme';
+
+import { nameFault } from '../categories';
+import { expiredMemos, unusedPhotos } from '../deleted';
+import { documentFault, isPhotoName, photosOf, withPhotos } from '../document';
+import { HIGHLIGHTS, TEXT_COLOURS } from '../formats';
+import { paperFor, PAPERS } from '../papers';
+import { storedSize } from '../photos';
+
+const doc = (text) => ({ type: 'doc', content: [{ type: 'paragraph', content: [{ type: 'text', text }] }] });
+
+const luminance = (hex) =>
+  [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
+    const value = parseInt(hex.slice(1 + index * 2, 3 + index * 2), 16) / 255;
+    return sum + weight * (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4);
+  }, 0);
+
+test.each(['dark', 'light'])('every ink keeps 4.5:1 on every %s paper and highlight', (scheme) => {
+  const inks = [THEMES[scheme].ink.text, ...Object.values(TEXT_COLOURS[scheme])];
+  const grounds = [...PAPERS.flatMap((paper) => paper.colours[scheme]), ...Object.values(HIGHLIGHTS[scheme])];
+  const faint = (ink, ground) =>
+    Math.abs(Math.log((luminance(ink) + 0.05) / (luminance(ground) + 0.05))) < Math.log(4.5);
+  expect(
+    inks.flatMap((ink) =>
+      grounds.filter((ground) => faint(ink, ground)).map((ground) => `${ink} on ${ground}`),
+    ),
+  ).toEqual([]);
+});
+
+test('a decorative paper shows as the plain one without premium', () => {
+  expect([paperFor('stars', true).id, paperFor('stars', false).id]).toEqual(['stars', 'plain']);
+});
+
+test('"Work" and " work " are the same category name', () => {
+  const categories = [{ id: 'a', name: 'Work' }];
+  expect(nameFault(categories, { id: 'b', name: ' work ' })).toBe('taken');
+  expect(nameFault(categories, { id: 'a', name: 'WORK' })).toBeNull();
+  expect(nameFault(categories, { id: 'b', name: ' ' })).toBe('required');
+  expect(nameFault(categories, { id: 'b', name: 'x'.repeat(31) })).toBe('tooLong');
+});
+
+test('the size limit counts bytes', () => {
+  expect(documentFault(doc('a'.repeat(400_000)))).toBeNull();
+  expect(documentFault(doc('你'.repeat(400_000)))).toBe('tooLarge');
+});
+
+test('photos are plain names, stored at 2,048 px at most, and shown even where the text omits them', () => {
+  expect(['a.jpg', '../x', 'file:///a.jpg'].map(isPhotoName)).toEqual([true, false, false]);
+  expect(storedSize({ width: 3000, height: 4000 })).toEqual({ width: 1536, height: 2048 });
+  expect(photosOf(withPhotos(doc('Trip'), ['a.jpg']))).toEqual(['a.jpg']);
+});
+
+test('a deleted memo keeps its photos, and expires after 30 days', () => {
+  const memo = { deletedAt: '2027-01-01T00:00:00.000Z', photoUris: ['a.jpg'] };
+  expect(unusedPhotos(['a.jpg', 'b.jpg'], [memo])).toEqual(['b.jpg']);
+  expect(expiredMemos([memo], Date.parse('2027-01-30T23:59Z'))).toEqual([]);
+  expect(expiredMemos([memo], Date.parse('2027-01-31T00:00Z'))).toEqual([memo]);
+});
