@@ -10,7 +10,7 @@ import { Switcher } from '@/components/ui/Switcher';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { SPACE } from '@/constants/spacing';
-import { currentMemos, groupByCategory, groupByDate } from '@/domain/memos/browsing';
+import { groupByCategory, groupByDate } from '@/domain/memos/browsing';
 import { navigate } from '@/hooks/navigation';
 import { useData, useHistoryLoaded } from '@/hooks/useData';
 import { useToday } from '@/stores/clock';
@@ -34,7 +34,8 @@ export function MemoBrowser({ children }: { children: ReactNode }): ReactElement
   const today = useToday();
   const loaded = useHistoryLoaded();
   const view = useSetting('memoView');
-  const memos = currentMemos(useData((data) => data.memos.all()));
+  const memos = useData((data) => data.memos.all());
+  const hasMemos = memos.some((memo) => !memo.deletedAt);
   const categories = useData((data) => data.categories.all());
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<Filter>();
@@ -75,7 +76,7 @@ export function MemoBrowser({ children }: { children: ReactNode }): ReactElement
         ]}
         onChange={(memoView) => updateSettings({ memoView })}
       />
-      {(memos.length > 0 || query !== '') && (
+      {(hasMemos || query !== '') && (
         <TextField
           hideLabel
           label={t('memos.search')}
@@ -102,7 +103,7 @@ export function MemoBrowser({ children }: { children: ReactNode }): ReactElement
   ) : (
     <EmptyState
       icon="edit-3"
-      title={t(memos.length > 0 ? 'memos.emptyCategory' : 'memos.emptyTitle')}
+      title={t(hasMemos ? 'memos.emptyCategory' : 'memos.emptyTitle')}
       line={t('memos.emptyLine')}
     >
       <Button icon="plus" label={t('memos.add')} onPress={add} />

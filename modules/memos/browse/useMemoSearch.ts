@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { MemoHead } from '@/domain/entities/memos';
+import { currentMemos } from '@/domain/memos/browsing';
 import { parseDocument, textOf } from '@/domain/memos/document';
 import { foldText, matcherFor } from '@/domain/text';
 import { readDocument } from '@/stores/data';
@@ -42,15 +43,19 @@ function readTexts(
   };
 }
 
-/** The memos that hold every word of the query. No document is read until there is a query. */
+/** The current memos that hold every word of the query. No document is read until there is a query. */
 export function useMemoSearch(
-  memos: readonly MemoHead[],
+  all: readonly MemoHead[],
   query: string,
 ): { found: readonly MemoHead[]; searching: boolean } {
   const active = query.trim() !== '';
   const cache = useRef(new Map<string, string>());
   const [texts, setTexts] = useState<Texts>(new Map());
-  useEffect(() => (active ? readTexts(memos, cache.current, setTexts) : undefined), [active, memos]);
+  useEffect(
+    () => (active ? readTexts(currentMemos(all), cache.current, setTexts) : undefined),
+    [active, all],
+  );
+  const memos = currentMemos(all);
   if (!active) return { found: memos, searching: false };
   const matches = matcherFor(query);
   return {
