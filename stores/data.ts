@@ -6,8 +6,10 @@ import { localDay } from '@/domain/dates';
 import { type Device, deviceSchema } from '@/domain/entities/device';
 import { deviceKey, readDevice } from '@/services/storage/deviceValues';
 import { keyValue } from '@/services/storage/keyValue';
-import { openRoot } from '@/services/storage/root';
-import { Writer } from '@/services/storage/writer';
+import { openRoot, startAfresh } from '@/services/storage/root';
+import { Storage } from '@/services/storage/storage';
+import { tabs } from '@/services/storage/tabs';
+import { StorageClosed } from '@/services/storage/values';
 
 type DataState = {
   /** Tables change in place; `data` and each changed table get a new identity so that React notices. */
@@ -20,6 +22,8 @@ type DataState = {
   saveFailing: boolean;
   /** How many stored values could not be read. */
   setAside: number;
+  /** Whether the data that the last restore replaced is still there. */
+  canUndoRestore: boolean;
 };
 
 export const useDataStore = create<DataState>(() => ({
@@ -29,14 +33,17 @@ export const useDataStore = create<DataState>(() => ({
   historyLoaded: false,
   saveFailing: false,
   setAside: 0,
+  canUndoRestore: false,
 }));
 
-let writer: Writer | null = null;
+let storage: Storage | null = null;
 let deviceSetAside = 0;
+let withoutUnreadable = false;
 
-function openWriter(): Writer {
-  if (!writer) throw new Error('The data is not open yet');
-  return writer;
+/** For the stores that export and replace the data as a whole. */
+export function getStorage(): Storage {
+  if (!storage) throw new Error('The data is not open yet');
+  return storage;
 }
 
 export const getData = (): Data => useDataStore.getState().data;
@@ -48,74 +55,96 @@ function renewed(names: Iterable<TableName>): Data {
   return { ...data, ...Object.fromEntries([...names].map((name) => [name, { ...data[name] }])) };
 }
 
-/** Loads what the first screen needs. Throws, having changed nothing, where storage cannot be opened. */
-export async function openData(): Promise<void> {
-  const keys = await keyValue.keys();
-  const [, dataset] = await openRoot(keys, localDay(Date.now()));
-  const { device, setAside } = await readDevice(keys);
-  deviceSetAside = setAside.length;
-  writer = new Writer(dataset, (saveFailing) => {
-    if (saveFailing !== useDataStore.getState().saveFailing) useDataStore.setState({ saveFailing });
-  });
+const countSetAside = (): number =>
+  getStorage().dataset.setAside.size + Math.max(0, deviceSetAside - getDevice().backups.setAsideGivenUp);
+
+export function showSetAside(): void {
+  const setAside = countSetAside();
+  if (setAside !== useDataStore.getState().setAside) useDataStore.setState({ setAside });
+}
+
+/** Puts the current dataset on screen. */
+export function showDataset(historyLoaded: boolean): void {
+  const { dataset, hasPrevious } = getStorage();
   useDataStore.setState({
     data: dataset.data,
-    device,
     datasetId: dataset.id,
-    historyLoaded: false,
-    saveFailing: false,
-    setAside: deviceSetAside + dataset.setAside.size,
+    historyLoaded,
+    setAside: countSetAside(),
+    canUndoRestore: hasPrevious,
   });
+}
+
+/** Lets the next `openData` go on without whatever keeps storage closed as unreadable, leaving that in place. */
+export function allowOpeningWithoutUnreadable(): void {
+  withoutUnreadable = true;
+}
+
+/** Loads what the first screen needs. Throws, having changed nothing, where storage cannot be opened. */
+export async function openData(): Promise<void> {
+  const without = withoutUnreadable;
+  withoutUnreadable = false;
+  await tabs.claim(async () => !storage || flushData());
+  const keys = await keyValue.keys();
+  const today = localDay(Date.now());
+  const opened = await openRoot(keys, today).catch((error: unknown) => {
+    if (without && error instanceof StorageClosed && error.reason === 'unreadable')
+      return startAfresh(keys, today);
+    throw error;
+  });
+  const { device, setAside, unsaved } = await readDevice(keys, without);
+  deviceSetAside = setAside;
+  storage = new Storage({ ...opened, unsaved: [...opened.unsaved, ...unsaved] }, (stored) => {
+    if (stored === useDataStore.getState().saveFailing) useDataStore.setState({ saveFailing: !stored });
+  });
+  useDataStore.setState({ device, saveFailing: false });
+  showDataset(false);
 }
 
 /** Resolves once every record is in memory. Anything that reads or rewrites the past awaits this first. */
 export async function loadHistory(): Promise<void> {
-  const { dataset } = openWriter();
+  const { dataset } = getStorage();
   await dataset.loadHistory();
   const { historyLoaded, datasetId } = useDataStore.getState();
   if (historyLoaded || datasetId !== dataset.id) return;
-  const setAside = deviceSetAside + dataset.setAside.size;
-  useDataStore.setState({ data: renewed(TABLE_NAMES), historyLoaded: true, setAside });
+  useDataStore.setState({ data: renewed(TABLE_NAMES), historyLoaded: true, setAside: countSetAside() });
 }
 
 /**
  * Shows a change at once and stores it, whole or not at all, with any memo documents (by id) that it names.
- * Throws on a record that breaks its schema. Returns the change that undoes it.
+ * Throws on a record that breaks its schema. Returns the change that undoes it, except that a document which a
+ * newer version replaced is not kept.
  */
 export function commit(change: Change, documents: Record<string, string> = {}): Change {
-  const storage = openWriter();
-  const { dataset } = storage;
   const checked = changeSchema.parse(mergeChanges([change]));
   const entries = entriesOf(checked);
   if (entries.length === 0) return {};
-  const undo = dataset.apply(checked);
-  const replaced = (undo.put?.memos ?? []).filter(
-    (memo) => dataset.data.memos.get(memo.id)?.documentId !== memo.documentId,
-  );
-  for (const [id, text] of Object.entries(documents)) storage.saveValue(dataset.documentKey(id), text);
-  storage.saveChange(
-    checked,
-    replaced.map((memo) => dataset.documentKey(memo.documentId)),
-  );
+  const undo = getStorage().save(checked, documents);
   useDataStore.setState({ data: renewed(new Set(entries.map((entry) => entry.table))) });
   return undo;
 }
 
-/** A memo's document as JSON text, or null where it is missing. Each version has an id of its own. */
-export function readDocument(documentId: string): Promise<string | null> {
-  const storage = openWriter();
-  return storage.readValue(storage.dataset.documentKey(documentId));
-}
+/** A memo's document as JSON text, or null where it cannot be read. Each version has an id of its own. */
+export const readDocument = (documentId: string): Promise<string | null> =>
+  getStorage().readDocument(documentId);
 
 export function updateDevice<N extends keyof Device>(name: N, fields: Partial<Device[N]>): void {
   const value = deviceSchema.shape[name].parse({ ...getDevice()[name], ...fields });
+  getStorage().writer.saveValue(deviceKey(name), JSON.stringify(value));
   useDataStore.setState({ device: { ...getDevice(), [name]: value } });
-  openWriter().saveValue(deviceKey(name), JSON.stringify(value));
 }
 
 /** Resolves to whether everything committed so far is stored. */
-export const flushData = (): Promise<boolean> => openWriter().flush();
+export const flushData = (): Promise<boolean> => getStorage().writer.flush();
 
-export const tidyStorage = (): Promise<void> => openWriter().tidy();
+export const tidyStorage = (): Promise<void> => getStorage().tidy();
+
+/** Goes on without the values that are set aside, which stay in storage. Rejects where that cannot be stored. */
+export async function giveUpSetAside(): Promise<void> {
+  await getStorage().giveUpSetAside();
+  updateDevice('backups', { setAsideGivenUp: deviceSetAside });
+  showSetAside();
+}
 
 /** Calls back after each change to one of the tables. Returns the way to stop. */
 export const onTablesChange = (names: readonly TableName[], listener: () => void): (() => void) =>

@@ -1,16 +1,67 @@
 import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-/** Shows its children once `open` has succeeded. */
-export function StorageGate({
-  open,
-  children,
-}: {
-  open: () => Promise<void>;
-  children: ReactNode;
-}): ReactNode {
-  const [opened, setOpened] = useState(false);
+import { Button } from '@/components/ui/Button';
+import { tabs } from '@/services/storage/tabs';
+import { StorageClosed } from '@/services/storage/values';
+import { allowOpeningWithoutUnreadable } from '@/stores/data';
+
+import { confirmGoingOn } from './confirmGoingOn';
+import { Trouble } from './Trouble';
+
+type Props = { open: () => Promise<void>; children: ReactNode };
+
+type Status = 'opening' | 'open' | 'otherTab' | 'failed' | StorageClosed['reason'];
+
+/** Shows its children once `open` has succeeded, and until then why it has not. */
+export function StorageGate({ open, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<Status>('opening');
+  const [attempt, setAttempt] = useState(0);
   useEffect(() => {
-    void open().then(() => setOpened(true));
-  }, [open]);
-  return opened ? children : null;
+    open().then(
+      () => setStatus('open'),
+      (error: unknown) => setStatus(error instanceof StorageClosed ? error.reason : 'failed'),
+    );
+    return tabs.onWaiting(() => setStatus((now) => (now === 'opening' ? 'otherTab' : now)));
+  }, [open, attempt]);
+
+  const retry = (): void => {
+    setStatus('opening');
+    setAttempt(attempt + 1);
+  };
+  const goOn = async (): Promise<void> => {
+    if (!(await confirmGoingOn())) return;
+    allowOpeningWithoutUnreadable();
+    retry();
+  };
+
+  if (status === 'open') return children;
+  if (status === 'opening') return null;
+  if (status === 'otherTab') {
+    return (
+      <Trouble
+        testID="other-tab"
+        icon="copy"
+        title={t('storage.otherTabTitle')}
+        line={t('storage.otherTabLine')}
+      >
+        <Button label={t('storage.useHere')} testID="use-here" onPress={tabs.takeOver} />
+      </Trouble>
+    );
+  }
+  const newer = status === 'newerVersion';
+  return (
+    <Trouble
+      testID="storage-closed"
+      icon={newer ? 'download' : 'hard-drive'}
+      title={t(newer ? 'storage.newerTitle' : 'storage.unreadableTitle')}
+      line={t(newer ? 'storage.newerLine' : 'storage.unreadableLine')}
+    >
+      <Button label={t('common.retry')} icon="refresh-cw" testID="storage-retry" onPress={retry} />
+      {status === 'unreadable' && (
+        <Button kind="secondary" label={t('storage.goOn')} testID="storage-go-on" onPress={goOn} />
+      )}
+    </Trouble>
+  );
 }

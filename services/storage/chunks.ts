@@ -4,7 +4,7 @@ import { newId } from '@/services/ids';
 
 import { writeValue } from './values';
 
-/** Small enough to parse between two frames. One oversized record makes a chunk of its own. */
+/** Small enough to parse between two frames. The record that crosses it ends the chunk. */
 const CHUNK_CHARACTERS = 48_000;
 
 /** Stores records in bounded chunks under fresh keys, and returns what each key holds. */

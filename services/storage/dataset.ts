@@ -13,83 +13,100 @@ import {
 import { createData, type Data, TABLE_NAMES } from '@/domain/data/data';
 import { workingSet } from '@/domain/data/workingSet';
 import { type Day, daysBetween } from '@/domain/dates';
-import { day } from '@/domain/entities/fields';
+import { count, day } from '@/domain/entities/fields';
 import { breathe } from '@/services/appState';
 import { newId } from '@/services/ids';
 
 import { writeChunks } from './chunks';
-import { keyValue } from './keyValue';
+import type { Row } from './keyValue';
 import { Log } from './log';
-import { pointerKeys, readPointer, readValue, StorageClosed, writePointer } from './values';
+import { mendPointer, movePointer, pointerKeys, pointerRows, readPointer } from './pointers';
+import { ownerOf, readValue, StorageClosed } from './values';
 
 const indexSchema = z.object({
-  /** Every record as of the last checkpoint. A later chunk wins over an earlier one. */
+  /** Every record as of the last checkpoint, each in one chunk. */
   chunks: z.array(z.string()),
   /** A copy of the records that the first screen needs. */
   start: z.array(z.string()),
-  log: z.string(),
+  /** The first page of the log that the checkpoint does not cover. */
+  logFrom: count,
   savedOn: day,
+  /** Unreadable values that the user chose to go on without. They are never read or removed. */
+  givenUp: z.array(z.string()),
 });
 type Index = z.infer<typeof indexSchema>;
 
-const PAGES_BEFORE_CHECKPOINT = 4;
+const PAGES_BEFORE_CHECKPOINT = 8;
 const DAYS_BEFORE_CHECKPOINT = 7;
+
+const indexKey = (id: string): string => `${id}/index`;
+
+/** The dataset that a stored key belongs to, if any. */
+export const datasetIdOf = (key: string): string | undefined => /^([0-9a-f]{12})\//.exec(key)?.[1];
 
 /** One whole set of the user's data under one key prefix: chunks as of a checkpoint, and a log since. */
 export class Dataset {
   readonly data: Data = createData();
+  readonly log: Log;
   /** Values that could not be read. They are kept as they are, and tried again at each launch. */
   readonly setAside = new Set<string>();
 
-  private log: Log;
   private history: Promise<void> | null = null;
+  private startDamaged = false;
   /** Records that are newer in memory than in any chunk. */
-  private readonly changed = new Set<string>();
-  private readonly chunkEntries = new Map<string, readonly Entry[]>();
+  private changed = new Map<string, Entry>();
+  private chunkEntries = new Map<string, readonly Entry[]>();
 
   private constructor(
     readonly id: string,
     private index: Index,
     storedKeys: readonly string[],
   ) {
-    this.log = new Log(index.log, storedKeys);
+    this.log = new Log(`${id}/log/`, index.logFrom, storedKeys);
   }
 
-  /** An empty dataset, which is stored by its first checkpoint. */
+  /** An empty dataset, which is stored by its `indexRows` or its first checkpoint. */
   static create(today: Day): Dataset {
-    const id = newId().slice(-12);
-    const dataset = new Dataset(id, { chunks: [], start: [], log: `${id}/log/`, savedOn: today }, []);
-    dataset.history = Promise.resolve();
-    return dataset;
+    const index = { chunks: [], start: [], logFrom: 0, savedOn: today, givenUp: [] };
+    return new Dataset(newId().slice(-12), index, []);
   }
 
   /** Loads what the first screen needs. */
   static async open(id: string, storedKeys: readonly string[]): Promise<Dataset> {
-    const index = await readPointer(`${id}/index`, indexSchema);
+    const index = await readPointer(indexKey(id), indexSchema);
     if (!index) throw new StorageClosed('unreadable');
     const dataset = new Dataset(id, index, storedKeys);
-    const [start, pages] = await Promise.all([
-      Promise.all(index.start.map((key) => readValue(key, changeSchema))),
-      dataset.log.read(),
-    ]);
+    const readAll = (keys: readonly string[]): Promise<(Change | null)[]> =>
+      Promise.all(keys.map((key) => readValue(key, changeSchema)));
+    const [start, pages] = await Promise.all([readAll(index.start), readAll(dataset.log.storedPages)]);
     for (const entry of start.flatMap((chunk) => entriesOf(chunk ?? {}))) applyEntry(dataset.data, entry);
-    dataset.log.keys.forEach((key, position) => {
+    dataset.log.storedPages.forEach((key, position) => {
       const page = pages[position];
       if (page) dataset.apply(page);
       else dataset.setAside.add(key);
     });
-    if (start.includes(null)) await dataset.loadHistory();
+    dataset.startDamaged = start.includes(null);
+    if (dataset.startDamaged) await dataset.loadHistory();
     return dataset;
+  }
+
+  get indexRows(): Row[] {
+    return pointerRows(indexKey(this.id), this.index);
+  }
+
+  documentKey(documentId: string): string {
+    return `${this.id}/document/${documentId}`;
   }
 
   /** Changes the data in memory only, and returns the change that undoes it. */
   apply(change: Change): Change {
-    for (const entry of entriesOf(change)) this.changed.add(entryKey(entry));
+    for (const entry of entriesOf(change)) this.changed.set(entryKey(entry), entry);
     return applyChange(this.data, change);
   }
 
-  append(change: Change): Promise<void> {
-    return this.log.append(change);
+  /** Notes a value, other than a chunk or a page, that turned out to be unreadable. */
+  putAside(key: string): void {
+    if (!this.index.givenUp.includes(key)) this.setAside.add(key);
   }
 
   /** Loads every other record, a chunk at a time. */
@@ -98,8 +115,8 @@ export class Dataset {
   }
 
   private async readChunks(): Promise<void> {
-    const seen = new Set<string>();
-    for (const key of [...this.index.chunks].reverse()) {
+    for (const key of this.index.chunks) {
+      if (this.chunkEntries.has(key)) continue;
       const chunk = await readValue(key, changeSchema);
       if (!chunk) {
         this.setAside.add(key);
@@ -108,82 +125,98 @@ export class Dataset {
       const entries = entriesOf(chunk);
       this.chunkEntries.set(key, entries);
       for (const entry of entries) {
-        const name = entryKey(entry);
-        const known =
-          seen.has(name) || this.changed.has(name) || tableOf(this.data, entry.table).get(entry.id);
-        if (!known && entry.record) applyEntry(this.data, entry);
-        seen.add(name);
+        const known = this.changed.has(entryKey(entry)) || tableOf(this.data, entry.table).get(entry.id);
+        if (!known) applyEntry(this.data, entry);
       }
       await breathe();
     }
   }
 
+  /** Never while a value is set aside: it keeps its place in the order, in case it can be read again. */
   isCheckpointDue(today: Day): boolean {
+    if (this.setAside.size > 0) return false;
     return (
-      this.log.keys.length >= PAGES_BEFORE_CHECKPOINT ||
+      this.startDamaged ||
+      this.log.pagesFrom(this.index.logFrom) >= PAGES_BEFORE_CHECKPOINT ||
       Math.abs(daysBetween(this.index.savedOn, today)) >= DAYS_BEFORE_CHECKPOINT
     );
   }
 
   /**
-   * Fixes what a checkpoint will hold at this instant, and returns the job that stores it: changed chunks go to
-   * fresh keys, and one write of the index switches over. The history must be loaded.
+   * Stores the data as it is at this instant: changed chunks go to fresh keys, and one write of the index switches
+   * over. The log goes on meanwhile, so a failure costs nothing. Whatever is set aside is given up.
+   * The history must be loaded, and the documents of all memos stored.
    */
-  prepareCheckpoint(today: Day): (onProgress?: (share: number) => void) => Promise<void> {
-    const lastChunk = this.index.chunks.at(-1);
-    const kept = new Map(
-      [...this.chunkEntries].filter(
-        ([key, entries]) => key !== lastChunk && !entries.some((entry) => this.changed.has(entryKey(entry))),
-      ),
-    );
-    const stored = new Set([...kept.values()].flatMap((entries) => entries.map(entryKey)));
+  async checkpoint(today: Day, onProgress?: (share: number) => void): Promise<void> {
+    const covered = this.changed;
+    const givenUp = [...this.setAside];
+    const { kept, loose } = givenUp.length > 0 ? this.everyRecord() : this.changedRecords();
+    const start = entriesOf(workingSet(this.data, today));
+    const logFrom = this.log.seal();
+    this.changed = new Map();
+    try {
+      const chunks = new Map([...kept, ...(await writeChunks(`${this.id}/chunk/`, loose, onProgress))]);
+      const index: Index = {
+        chunks: [...chunks.keys()],
+        start: [...(await writeChunks(`${this.id}/start/`, start)).keys()],
+        logFrom,
+        savedOn: today,
+        givenUp: [...this.index.givenUp, ...givenUp],
+      };
+      await movePointer(indexKey(this.id), index);
+      this.index = index;
+      this.chunkEntries = chunks;
+      this.startDamaged = false;
+      for (const key of givenUp) this.setAside.delete(key);
+    } catch (error) {
+      this.changed = new Map([...covered, ...this.changed]);
+      throw error;
+    }
+  }
+
+  private everyRecord(): Rewrite {
     const loose = TABLE_NAMES.flatMap((table) =>
       tableOf(this.data, table)
         .all()
-        .map((record): Entry => ({ table, id: record.id, record }))
-        .filter((entry) => !stored.has(entryKey(entry))),
+        .map((record): Entry => ({ table, id: record.id, record })),
     );
-    const start = entriesOf(workingSet(this.data, today));
-    const covered = [...this.changed];
-    this.changed.clear();
-
-    return async (onProgress) => {
-      try {
-        const written = await writeChunks(`${this.id}/chunk/`, loose, onProgress);
-        const index: Index = {
-          chunks: [...this.setAside, ...this.index.chunks.filter((key) => kept.has(key)), ...written.keys()],
-          start: [...(await writeChunks(`${this.id}/start/`, start)).keys()],
-          log: `${this.id}/log/${newId().slice(-12)}/`,
-          savedOn: today,
-        };
-        await writePointer(`${this.id}/index`, index);
-        this.index = index;
-        this.log = new Log(index.log, []);
-        this.chunkEntries.clear();
-        for (const [key, entries] of [...kept, ...written]) this.chunkEntries.set(key, entries);
-      } catch (error) {
-        for (const name of covered) this.changed.add(name);
-        throw error;
-      }
-    };
+    return { kept: [], loose };
   }
 
-  documentKey(documentId: string): string {
-    return `${this.id}/document/${documentId}`;
+  private changedRecords(): Rewrite {
+    const isChanged = (entry: Entry): boolean => this.changed.has(entryKey(entry));
+    const kept: Rewrite['kept'] = [];
+    const neighbours: (readonly Entry[])[] = [];
+    for (const [key, entries] of this.chunkEntries) {
+      // The last chunk is seldom full, so it is refilled.
+      if (key === this.index.chunks.at(-1) || entries.some(isChanged))
+        neighbours.push(entries.filter((entry) => !isChanged(entry)));
+      else kept.push([key, entries]);
+    }
+    return { kept, loose: [...neighbours.flat(), ...this.changed.values()].filter(({ record }) => record) };
   }
 
-  /** Removes what a finished or interrupted write left behind. The history must be loaded and nothing unsaved. */
-  async sweep(): Promise<void> {
-    const used = new Set([
-      ...pointerKeys(`${this.id}/index`),
-      ...this.index.chunks,
-      ...this.index.start,
-      ...this.log.keys,
-      ...this.data.memos.all().map((memo) => this.documentKey(memo.documentId)),
-    ]);
-    // A value that is set aside may be the only one that names a document.
-    const spared = this.setAside.size > 0 ? this.documentKey('') : null;
-    const keys = (await keyValue.keys()).filter((key) => key.startsWith(`${this.id}/`));
-    await keyValue.remove(keys.filter((key) => !used.has(key) && !(spared && key.startsWith(spared))));
+  mendIndex(): Promise<void> {
+    return mendPointer(indexKey(this.id), this.index);
+  }
+
+  /** Whether a value was lost that may be the only one to name some document or photo. */
+  get hasGaps(): boolean {
+    return this.setAside.size + this.index.givenUp.length > 0;
+  }
+
+  /** Those of its keys that nothing names. The history must be loaded, and no checkpoint under way. */
+  unusedKeys(storedKeys: readonly string[]): string[] {
+    const { chunks, start, givenUp, logFrom } = this.index;
+    const documents = this.data.memos.all().map((memo) => this.documentKey(memo.documentId));
+    const used = new Set([...pointerKeys(indexKey(this.id)), ...chunks, ...start, ...givenUp, ...documents]);
+    const isUsed = (key: string): boolean =>
+      used.has(key) ||
+      this.log.isPageFrom(logFrom, key) ||
+      (this.hasGaps && key.startsWith(this.documentKey('')));
+    return storedKeys.filter((key) => datasetIdOf(key) === this.id && !isUsed(ownerOf(key)));
   }
 }
+
+/** The chunks that a checkpoint leaves as they are, and the records that it writes anew. */
+type Rewrite = { kept: [string, readonly Entry[]][]; loose: Entry[] };

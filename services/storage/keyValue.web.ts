@@ -1,4 +1,4 @@
-import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, delMany, get, keys, promisifyRequest } from 'idb-keyval';
 
 import type { KeyValue } from './keyValue';
 
@@ -7,6 +7,12 @@ const store = createStore('focus-planner', 'values');
 export const keyValue: KeyValue = {
   keys: () => keys<string>(store),
   get: async (key) => (await get<string>(key, store)) ?? null,
-  set: (key, value) => set(key, value, store),
+  write: (rows) =>
+    store('readwrite', (values) => {
+      for (const [key, value] of rows) values.put(value, key);
+      // Left to itself a transaction commits in a later task, which a page that is closing never runs.
+      values.transaction.commit();
+      return promisifyRequest(values.transaction);
+    }),
   remove: (names) => delMany([...names], store),
 };

@@ -1,45 +1,59 @@
-import { type Change, changeSchema, mergeChanges } from '@/domain/data/change';
+import { type Change, mergeChanges } from '@/domain/data/change';
 
-import { keyValue } from './keyValue';
-import { readValue } from './values';
+import type { Row } from './keyValue';
+import { ownerOf, rowsOf } from './values';
 
 /** At three bytes a character, rewriting a page still stays under 16 KB. */
 const PAGE_CHARACTERS = 5_000;
 
-/** The changes since the last checkpoint, in numbered pages. Each append is one atomic write. */
+/** The changes since the last checkpoint, in numbered pages. Storing a page is one atomic write. */
 export class Log {
-  readonly keys: string[];
-  private lastPage: Change | null = null;
+  /** The pages that were there at opening, in order. */
+  readonly storedPages: readonly string[];
+  private next: number;
+  private open: { key: string; change: Change } | null = null;
 
   constructor(
     private readonly prefix: string,
+    from: number,
     storedKeys: readonly string[],
   ) {
-    this.keys = storedKeys.filter((key) => key.startsWith(prefix)).sort();
+    this.storedPages = storedKeys.filter((key) => key === ownerOf(key) && this.isPageFrom(from, key)).sort();
+    const last = this.storedPages.at(-1);
+    this.next = last ? this.numberOf(last) + 1 : from;
   }
 
-  /** The pages in order, with null for one that cannot be read. */
-  async read(): Promise<(Change | null)[]> {
-    const pages = await Promise.all(this.keys.map((key) => readValue(key, changeSchema)));
-    this.lastPage = pages.at(-1) ?? null;
-    return pages;
+  private numberOf(key: string): number {
+    return Number(key.slice(this.prefix.length));
   }
 
-  async append(change: Change): Promise<void> {
-    const lastKey = this.keys.at(-1);
-    if (lastKey && this.lastPage) {
-      const page = mergeChanges([this.lastPage, change]);
+  isPageFrom(from: number, key: string): boolean {
+    return key.startsWith(this.prefix) && this.numberOf(key) >= from;
+  }
+
+  pagesFrom(from: number): number {
+    return this.next - from;
+  }
+
+  /** The rows that add a change. Where they fail to be stored, `seal` before the next try. */
+  append(change: Change): Row[] {
+    if (this.open) {
+      const page = mergeChanges([this.open.change, change]);
       const text = JSON.stringify(page);
       if (text.length <= PAGE_CHARACTERS) {
-        await keyValue.set(lastKey, text);
-        this.lastPage = page;
-        return;
+        this.open.change = page;
+        return [[this.open.key, text]];
       }
     }
-    const number = lastKey ? Number(lastKey.slice(this.prefix.length)) + 1 : 0;
-    const key = this.prefix + String(number).padStart(8, '0');
-    await keyValue.set(key, JSON.stringify(mergeChanges([change])));
-    this.keys.push(key);
-    this.lastPage = change;
+    const key = this.prefix + String(this.next++).padStart(8, '0');
+    const text = JSON.stringify(change);
+    this.open = text.length < PAGE_CHARACTERS ? { key, change } : null;
+    return rowsOf(key, text);
+  }
+
+  /** No page so far is written again. Returns the number of the next one. */
+  seal(): number {
+    this.open = null;
+    return this.next;
   }
 }

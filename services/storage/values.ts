@@ -1,31 +1,12 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
-import { keyValue } from './keyValue';
+import { keyValue, type Row } from './keyValue';
 
-/** Null where the value is missing, damaged or fails to load. Callers must never write over such a key. */
-export async function readValue<T>(key: string, schema: z.ZodType<T>): Promise<T | null> {
-  try {
-    return schema.parse(JSON.parse((await keyValue.get(key)) ?? ''));
-  } catch {
-    return null;
-  }
-}
+/** At three bytes a character this is under half of the 2 MB that Android can read back. */
+const PART_CHARACTERS = 300_000;
+const READ_TRIES = 3;
 
-export const writeValue = (key: string, value: unknown): Promise<void> =>
-  keyValue.set(key, JSON.stringify(value));
-
-/** A pointer is stored twice, because everything behind it would be lost with it. */
-export const pointerKeys = (key: string): [string, string] => [key, `${key}-copy`];
-
-/** The first write is the commit. */
-export async function writePointer(key: string, value: unknown): Promise<void> {
-  for (const each of pointerKeys(key)) await writeValue(each, value);
-}
-
-export async function readPointer<T>(key: string, schema: z.ZodType<T>): Promise<T | null> {
-  const [first, copy] = pointerKeys(key);
-  return (await readValue(first, schema)) ?? readValue(copy, schema);
-}
+const partsSchema = z.object({ parts: z.int() });
 
 /** Storage cannot be opened at all, and has been left as it is. */
 export class StorageClosed extends Error {
@@ -33,3 +14,53 @@ export class StorageClosed extends Error {
     super(`Storage is closed: ${reason}`);
   }
 }
+
+/** Null where the key is missing. Rejects where reading it keeps failing. */
+export async function readText(key: string, tries = READ_TRIES): Promise<string | null> {
+  try {
+    return await keyValue.get(key);
+  } catch (error) {
+    if (tries === 1) throw error;
+    return readText(key, tries - 1);
+  }
+}
+
+export function parseValue<T>(text: string | null, schema: z.ZodType<T>): T | null {
+  try {
+    return schema.parse(JSON.parse(text ?? ''));
+  } catch {
+    return null;
+  }
+}
+
+/** The rows that store a value. A long one goes in parts, and then counts once its last row is written. */
+export function rowsOf(key: string, text: string): Row[] {
+  if (text.length <= PART_CHARACTERS) return [[key, text]];
+  const parts: Row[] = [];
+  for (let start = 0, end = 0; start < text.length; start = end) {
+    end = start + PART_CHARACTERS;
+    // Half of a surrogate pair does not survive being stored as UTF-8.
+    if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end--;
+    parts.push([`${key}#${parts.length}`, text.slice(start, end)]);
+  }
+  return [...parts, [key, JSON.stringify({ parts: parts.length })]];
+}
+
+/** The key of the value to which a row belongs. */
+export const ownerOf = (rowKey: string): string => rowKey.replace(/#\d+$/, '');
+
+async function readWhole(key: string): Promise<string | null> {
+  const text = await readText(key);
+  const split = text?.startsWith('{"parts"') ? parseValue(text, partsSchema) : null;
+  if (!split) return text;
+  const parts = Array.from({ length: split.parts }, (_, part) => readText(`${key}#${part}`));
+  return (await Promise.all(parts)).join('');
+}
+
+/** Null where the value is missing, damaged or fails to load. Callers must never write over such a key. */
+export async function readValue<T>(key: string, schema: z.ZodType<T>): Promise<T | null> {
+  return parseValue(await readWhole(key).catch(() => null), schema);
+}
+
+export const writeValue = (key: string, value: unknown): Promise<void> =>
+  keyValue.write(rowsOf(key, JSON.stringify(value)));

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/services/toast';
+import { giveUpSetAside, useDataStore } from '@/stores/data';
+
+import { confirmGoingOn } from './confirmGoingOn';
+
+export function SetAsideCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const setAside = useDataStore((state) => state.setAside > 0);
+  if (!setAside) return null;
+  const goOn = async (): Promise<void> => {
+    if (await confirmGoingOn())
+      await giveUpSetAside().catch(() => showToast({ message: t('storage.saveFailed'), failed: true }));
+  };
+  return (
+    <Card title={t('storage.setAsideTitle')}>
+      <Text preset="small" ink="muted">
+        {t('storage.setAsideLine')}
+      </Text>
+      <Button kind="secondary" label={t('storage.goOn')} testID="set-aside-go-on" onPress={goOn} />
+    </Card>
+  );
+}

@@ -1,0 +1,32 @@
+import type { z } from 'zod';
+
+import { keyValue, type Row } from './keyValue';
+import { readText, readValue } from './values';
+
+/** A pointer is stored twice, because everything behind it would be lost with it. The first is the one that counts. */
+export const pointerKeys = (key: string): [string, string] => [key, `${key}-copy`];
+
+export const pointerRows = (key: string, value: unknown): Row[] =>
+  pointerKeys(key).map((each) => [each, JSON.stringify(value)]);
+
+export async function readPointer<T>(key: string, schema: z.ZodType<T>): Promise<T | null> {
+  const [first, copy] = pointerKeys(key);
+  return (await readValue(first, schema)) ?? readValue(copy, schema);
+}
+
+/** Rejects only where the pointer has not moved. */
+export async function movePointer(key: string, value: unknown): Promise<void> {
+  try {
+    await keyValue.write(pointerRows(key, value));
+  } catch (error) {
+    if ((await readText(key)) !== JSON.stringify(value)) throw error;
+  }
+}
+
+/** Makes both copies hold the value. Until they do, whatever a stale one names has to be kept. */
+export async function mendPointer(key: string, value: unknown): Promise<void> {
+  const rows = pointerRows(key, value);
+  const stored = await Promise.all(rows.map(([each]) => readText(each).catch(() => null)));
+  const stale = rows.filter(([, text], position) => stored[position] !== text);
+  if (stale.length > 0) await keyValue.write(stale);
+}
