@@ -1,0 +1,379 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { authenticateAsync, isEnrolledAsync } from 'expo-local-authentication';
+import * as capture from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+import { HOUR, MINUTE } from '@/domain/dates';
+import { goBack, navigate, navigationRef, openTab } from '@/hooks/navigation';
+import { duringSystemSheet } from '@/services/systemSheet';
+import { flushData, getDevice } from '@/stores/data';
+import { askForLock } from '@/stores/lock';
+import { savePattern, switchLockTo } from '@/stores/lockSecrets';
+import { getSettings, updateSettings } from '@/stores/settings';
+import { killApp, launchApp, NOW, seed, setAppState, tap, typeInto, wait } from '@/testing/app';
+import { enterPin, PIN, RECOVERY_CODE, seedLock } from '@/testing/lock';
+
+const aMemo = (id: string, deletedAt: string | null) => ({
+  id,
+  documentId: id,
+  title: `Secret ${id}`,
+  excerpt: '',
+  categoryId: 'category',
+  photoUris: [],
+  paperId: 'plain',
+  softness: 0,
+  createdAt: '2027-01-12T12:00:00.000Z',
+  updatedAt: '2027-01-12T12:00:00.000Z',
+  deletedAt,
+});
+const DOCUMENT = JSON.stringify({
+  type: 'doc',
+  content: [{ type: 'paragraph', content: [{ type: 'text', text: 'Secret' }] }],
+});
+
+const seedMemos = () =>
+  seed(
+    {
+      put: {
+        memos: [aMemo('kept', null), aMemo('deleted', '2027-01-12T13:00:00.000Z')],
+        categories: [{ id: 'category', name: 'Secret category' }],
+      },
+    },
+    { kept: DOCUMENT, deleted: DOCUMENT },
+  );
+
+async function launchLocked(path = '/memos', prepare = () => {}) {
+  await seedMemos();
+  await seedLock();
+  prepare();
+  await flushData();
+  await launchApp(path);
+}
+
+async function restart(path = '/memos', shift = 0) {
+  const reopenAt = Date.now() + shift;
+  killApp();
+  jest.setSystemTime(reopenAt);
+  await launchApp(path);
+}
+
+/** Covered screens count too: locked memos must not be drawn at all. */
+const memosDrawn = () => screen.queryAllByText(/Secret/, { includeHiddenElements: true }).length > 0;
+
+async function run(action: () => unknown) {
+  act(() => void action());
+  await wait();
+}
+
+async function draw(dots: number[]) {
+  const touch = (dot: number) => {
+    const [x, y] = [(dot % 3) * 82 + 41, Math.floor(dot / 3) * 82 + 41];
+    return { nativeEvent: { locationX: x, locationY: y, pageX: x + 70, pageY: y + 200 } };
+  };
+  const pad = () => screen.getByTestId('pattern-pad');
+  fireEvent(pad(), 'responderGrant', touch(dots[0]));
+  for (const dot of dots) fireEvent(pad(), 'responderMove', touch(dot));
+  fireEvent(pad(), 'responderRelease');
+  await wait();
+}
+
+async function choosePin(pin: string) {
+  await enterPin(pin);
+  await enterPin(pin);
+  await tap('confirm');
+}
+
+const passNextPrompt = () => jest.mocked(authenticateAsync).mockResolvedValueOnce({ success: true });
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(isEnrolledAsync).mockResolvedValue(true);
+});
+
+test('set-up takes a PIN twice, shows a recovery code, and stores neither as typed', async () => {
+  await seedMemos();
+  await launchApp('/lock');
+  expect(await askForLock()).toBe(true);
+  expect(screen.getByText(/does not encrypt/)).toBeOnTheScreen();
+  await tap('lock-choose-pin');
+  await enterPin('123');
+  expect(screen.getByRole('alert', { name: 'Use 4 to 6 digits.' })).toBeOnTheScreen();
+  await enterPin('1234');
+  await enterPin('1235');
+  expect(screen.getByText(/were not the same/)).toBeOnTheScreen();
+  await enterPin('904417');
+  await enterPin('904417');
+  const code = screen.getByTestId('recovery-code').props.children;
+  expect(screen.getByTestId('lock-accept-passcode')).not.toBeChecked();
+  expect(getDevice().lock.lockType).toBe('none');
+  await tap('confirm');
+
+  const stored = await AsyncStorage.getItem('device/lock');
+  for (const secret of ['904417', code, code.replace(/-/g, '')]) expect(stored).not.toContain(secret);
+  await restart();
+  expect(getSettings().memosLocked).toBe(true);
+  expect(memosDrawn()).toBe(false);
+  await enterPin('904417');
+  expect(memosDrawn()).toBe(true);
+});
+
+test.each(['/memo/kept', '/categories', '/deleted'])('a cold start at %s draws no memo', async (path) => {
+  await launchLocked(path);
+  expect(memosDrawn()).toBe(false);
+  expect(screen.queryByTestId('memo-editor')).toBeNull();
+  if (path === '/deleted') await tap('lock-unlock');
+  await enterPin();
+  expect(screen.queryByTestId('pin-input')).toBeNull();
+  expect(path === '/memo/kept' ? screen.queryByTestId('memo-editor') : memosDrawn()).toBeTruthy();
+});
+
+test('tries and the block outlast a restart, and a clock set back does not stretch the block', async () => {
+  await launchLocked();
+  for (const pin of ['0000', '12', '0000', '0000']) await enterPin(pin);
+  expect(screen.getByText(/2 tries left/)).toBeOnTheScreen();
+  await restart();
+  await enterPin('0000');
+  await enterPin('0000');
+  expect(screen.getByTestId('pin-input')).toBeDisabled();
+  expect(screen.getByText('Try again in 60 seconds.')).toBeOnTheScreen();
+
+  await restart('/memos', 20_000);
+  expect(screen.getByText('Try again in 40 seconds.')).toBeOnTheScreen();
+  await restart('/memos', -5 * HOUR);
+  expect(screen.getByTestId('pin-input')).toBeDisabled();
+  await wait(MINUTE);
+  await enterPin();
+  expect(memosDrawn()).toBe(true);
+});
+
+test('leaving the memo screens locks again; moving among them or to the Paywall does not', async () => {
+  await launchLocked();
+  await enterPin();
+  for (const name of ['Categories', 'RecentlyDeleted', 'MemoEditor', 'Paywall'] as const) {
+    await run(() => navigate(name));
+  }
+  await run(() => openTab('Memos'));
+  expect(memosDrawn()).toBe(true);
+
+  await tap('tab-plans');
+  expect(memosDrawn()).toBe(false);
+  expect(screen.queryByTestId('pin-input', { includeHiddenElements: true })).toBeNull();
+  await tap('tab-memos');
+  expect(screen.getByTestId('pin-input')).toBeOnTheScreen();
+});
+
+test('leaving the app locks again, and the app switcher shows nothing', async () => {
+  const [hide, show] =
+    Platform.OS === 'ios'
+      ? [capture.enableAppSwitcherProtectionAsync, capture.disableAppSwitcherProtectionAsync]
+      : [capture.preventScreenCaptureAsync, capture.allowScreenCaptureAsync];
+  await launchLocked();
+  await enterPin();
+  expect(hide).toHaveBeenCalledTimes(1);
+  await setAppState('inactive');
+  expect(screen.getByTestId('privacy-cover')).toBeOnTheScreen();
+  await setAppState('active');
+  expect(screen.queryByTestId('privacy-cover')).toBeNull();
+  expect(memosDrawn()).toBe(true);
+
+  await setAppState('background');
+  expect(show).not.toHaveBeenCalled();
+  await setAppState('active');
+  expect(memosDrawn()).toBe(false);
+  await tap('tab-plans');
+  expect(show).toHaveBeenCalledTimes(1);
+});
+
+test("the app's own picker does not lock, unless the phone is left there", async () => {
+  const pickFor = (ms: number) =>
+    duringSystemSheet(async () => {
+      await setAppState('background');
+      jest.setSystemTime(Date.now() + ms);
+    }).then(() => setAppState('active'));
+  await launchLocked();
+  await enterPin();
+  await pickFor(MINUTE);
+  expect(memosDrawn()).toBe(true);
+  await pickFor(HOUR);
+  expect(memosDrawn()).toBe(false);
+});
+
+test('a pattern has a PIN behind it, which stands in while premium has lapsed', async () => {
+  await seedMemos();
+  await launchApp('/lock');
+  await tap('lock-choose-gesture');
+  await choosePin(PIN);
+  await draw([0, 1, 2]);
+  expect(screen.getByRole('alert', { name: 'Join at least 4 dots.' })).toBeOnTheScreen();
+  await draw([0, 1, 2, 5, 8]);
+  await draw([0, 2, 8]);
+
+  await restart();
+  await draw([8, 2, 0]);
+  expect(screen.getByText(/4 tries left/)).toBeOnTheScreen();
+  await draw([0, 2, 8]);
+  expect(memosDrawn()).toBe(true);
+
+  await restart('/memos', 73 * HOUR);
+  expect(screen.queryByTestId('pattern-pad')).toBeNull();
+  await enterPin();
+  expect(memosDrawn()).toBe(true);
+  for (const choice of ['lock-choose-gesture', 'lock-choose-biometric']) {
+    await run(() => navigate('Lock'));
+    await tap(choice);
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Paywall');
+    await run(goBack);
+  }
+
+  jest.setSystemTime(new Date(NOW));
+  await restart();
+  for (const name of ['Dot 1', 'Dot 3', 'Dot 9']) fireEvent.press(screen.getByRole('checkbox', { name }));
+  await tap('pattern-submit');
+  expect(memosDrawn()).toBe(true);
+});
+
+test('wrong patterns and wrong PINs share the five tries', async () => {
+  await launchLocked('/memos', () => savePattern([0, 1, 2, 5]));
+  for (let count = 0; count < 4; count++) await draw([6, 7, 8, 5]);
+  await tap('lock-use-pin');
+  await enterPin('0000');
+  expect(screen.getByTestId('pin-input')).toBeDisabled();
+});
+
+test('biometrics prompt once on each return, and give way to the PIN where they are gone', async () => {
+  await launchLocked('/lock');
+  await tap('lock-choose-biometric');
+  passNextPrompt();
+  await enterPin();
+  expect(getDevice().lock.lockType).toBe('biometric');
+
+  jest.mocked(authenticateAsync).mockClear();
+  await restart();
+  await setAppState('inactive');
+  await setAppState('active');
+  expect(jest.mocked(authenticateAsync).mock.calls).toEqual([
+    [expect.objectContaining({ disableDeviceFallback: true })],
+  ]);
+  expect(memosDrawn()).toBe(false);
+  passNextPrompt();
+  await tap('lock-use-biometrics');
+  expect(memosDrawn()).toBe(true);
+
+  await setAppState('background');
+  expect(memosDrawn()).toBe(false);
+  passNextPrompt();
+  await setAppState('active');
+  expect(memosDrawn()).toBe(true);
+
+  await setAppState('background');
+  jest.mocked(isEnrolledAsync).mockResolvedValue(false);
+  await setAppState('active');
+  expect(memosDrawn()).toBe(false);
+  await enterPin();
+  expect(memosDrawn()).toBe(true);
+});
+
+test('a prompt that is passed after Memos was left unlocks nothing', async () => {
+  let answer = (_: { success: true }) => {};
+  jest.mocked(authenticateAsync).mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+  await launchLocked('/memos', () => switchLockTo('biometric'));
+  await tap('tab-plans');
+  await run(() => answer({ success: true }));
+  await tap('tab-memos');
+  expect(memosDrawn()).toBe(false);
+});
+
+test('"Forgot PIN" takes the recovery code once, asks for a new PIN, and keeps the memos', async () => {
+  const recover = async () => {
+    await tap('lock-forgot');
+    await typeInto('recovery-input', RECOVERY_CODE.toLowerCase());
+    await tap('code-submit');
+  };
+  await launchLocked();
+  await recover();
+  expect(memosDrawn()).toBe(false);
+  await choosePin('1357');
+  expect(memosDrawn()).toBe(true);
+
+  await restart();
+  await enterPin(PIN);
+  await recover();
+  expect(screen.getByText(/3 tries left/)).toBeOnTheScreen();
+  expect(screen.queryByTestId('lock-use-passcode')).toBeNull();
+  await tap('lock-use-pin');
+  await enterPin('1357');
+  expect(memosDrawn()).toBe(true);
+});
+
+test("the phone's passcode resets the PIN once it is accepted", async () => {
+  await launchLocked('/lock');
+  await tap('lock-accept-passcode');
+  await enterPin();
+  await restart();
+  await tap('lock-forgot');
+  await tap('lock-use-passcode');
+  expect(screen.queryByText('Choose a PIN')).toBeNull();
+  passNextPrompt();
+  await tap('lock-use-passcode');
+  await choosePin('1357');
+  expect(memosDrawn()).toBe(true);
+});
+
+test('every change asks for the lock first', async () => {
+  await launchLocked('/lock');
+  const before = getDevice().lock;
+  for (const change of [
+    'choose-pin',
+    'choose-gesture',
+    'choose-biometric',
+    'change-pin',
+    'accept-passcode',
+    'remove',
+  ]) {
+    await tap(`lock-${change}`);
+    expect(screen.getByText('Confirm that it is you')).toBeOnTheScreen();
+    await tap('lock-cancel');
+    expect(getDevice().lock).toEqual(before);
+  }
+  await tap('lock-change-pin');
+  await enterPin();
+  await choosePin('1357');
+  await tap('lock-remove');
+  await enterPin('1357');
+  await tap('confirm');
+  await restart();
+  expect(getSettings().memosLocked).toBe(false);
+  expect(memosDrawn()).toBe(true);
+});
+
+test('askForLock waits for the overlay, gives way to a newer question, and leaves memos locked', async () => {
+  await seedMemos();
+  await seedLock();
+  const [older, newer] = [askForLock(), askForLock()];
+  await launchApp();
+  await enterPin();
+  expect([await older, await newer]).toEqual([false, true]);
+  await tap('tab-memos');
+  expect(memosDrawn()).toBe(false);
+});
+
+test.each([
+  ['restored onto a device with no lock', () => AsyncStorage.removeItem('device/lock')],
+  ['whose lock is damaged', () => AsyncStorage.setItem('device/lock', '{"lockType":"pi')],
+])('locked memos %s ask for a new PIN', async (_, loseLock) => {
+  await seedMemos();
+  await seedLock();
+  await loseLock();
+  await launchApp('/memos');
+  expect(screen.getByText(/Choose a new PIN for this device/)).toBeOnTheScreen();
+  expect(memosDrawn()).toBe(false);
+  await choosePin('1357');
+  expect(memosDrawn()).toBe(true);
+});
+
+test('settings from an unlocked backup are marked as locked again', async () => {
+  await launchLocked();
+  await run(() => updateSettings({ memosLocked: false }));
+  expect(getSettings().memosLocked).toBe(true);
+});
