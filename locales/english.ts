@@ -9,6 +9,7 @@ import lock from './en/lock.json';
 import me from './en/me.json';
 import memos from './en/memos.json';
 import plans from './en/plans.json';
+import premium from './en/premium.json';
 import stats from './en/stats.json';
 
 export const ENGLISH = {
@@ -23,5 +24,6 @@ export const ENGLISH = {
   ...cloud,
   ...calendar,
   ...me,
+  ...premium,
   ...device,
 };
