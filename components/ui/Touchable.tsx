@@ -1,5 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 import { type Haptic, haptic } from '@/services/haptics';
 
@@ -26,8 +33,20 @@ export function Touchable({
   anchor,
   ...props
 }: TouchableProps): ReactElement {
+  // Browsers press a button on Space, but leave that to the page for a checkbox, radio, switch or tab.
+  const keyboard = Platform.OS === 'web' &&
+    props.role &&
+    props.role !== 'button' &&
+    !props.disabled && {
+      onKeyDown: (event: KeyboardEvent): void => {
+        if (event.key !== ' ') return;
+        event.preventDefault();
+        if (!event.repeat) onPress();
+      },
+    };
   return (
     <Pressable
+      {...keyboard}
       ref={anchor && anchorRef(anchor)}
       role="button"
       onPress={() => {

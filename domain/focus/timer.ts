@@ -1,10 +1,10 @@
 import { HOUR, localDay, localTime, MINUTE, SECOND, toTimestamp } from '@/domain/dates';
 import type { FocusSession, FocusSetup, Phase, Timer } from '@/domain/entities/focus';
+import { LEAST_COUNTED_SECONDS } from '@/domain/stats/totals';
 
 export const EXTENSION_MINUTES = 5;
 const LONGEST_PHASE = 12 * HOUR;
 const LONGEST_WAIT = 60 * MINUTE;
-const SHORTEST_SESSION_SECONDS = 60;
 
 export type PlanLink = Pick<Timer, 'planId' | 'occurrenceDate' | 'planTitle'>;
 
@@ -141,6 +141,6 @@ export function sessionOf(timer: Timer, now: number): FocusSession {
     rounds: state.rounds,
     reflection: '',
     rating: null,
-    status: focusSeconds < SHORTEST_SESSION_SECONDS ? 'abandoned' : 'finished',
+    status: focusSeconds < LEAST_COUNTED_SECONDS ? 'abandoned' : 'finished',
   };
 }

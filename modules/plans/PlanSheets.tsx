@@ -4,11 +4,9 @@ import { RescheduleSheet } from '@/components/RescheduleSheet';
 
 import { MissedSheet } from './MissedSheet';
 import { closeSheet, useOpenSheet } from './openSheet';
-import { usePlanPurge } from './usePlanPurge';
 
 export function PlanSheets(): ReactElement | null {
   const open = useOpenSheet((state) => state.open);
-  usePlanPurge();
   if (!open) return null;
   return open.kind === 'missed' ? (
     <MissedSheet plan={open.occurrence.plan} onClose={closeSheet} />
