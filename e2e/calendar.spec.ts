@@ -1,12 +1,16 @@
 import { expect, openApp, reopen, shown, shownText, test } from './app';
 import { savePlan } from './steps/editor';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('acceptance 11: with no network and no holiday cache, the month shows no label and no error', async ({
   page,
   context,
 }) => {
   await openApp(page);
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => true));
   await context.setOffline(true);
+  await reopen(page);
   await shown(page, 'tab-calendar').click();
   await expect(shown(page, 'calendar-title')).toHaveText('January 2027');
   await expect(shown(page, 'calendar-day-2027-01-01')).toHaveText('1');
