@@ -1,7 +1,29 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui/Screen';
+import { Card } from '@/components/ui/Card';
+import { Header } from '@/components/ui/Header';
+import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { Benefits } from '@/modules/premium/Benefits';
+import { Subscription } from '@/modules/premium/Subscription';
+import { useAccessLine } from '@/modules/premium/useAccessLine';
 
 export function PaywallScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const line = useAccessLine();
+  return (
+    <Screen testID="paywall">
+      <Header back title={t('common.premium')} line={line} />
+      <ScrollBody>
+        <Benefits />
+        <Subscription />
+        <Card title={t('premium.free')}>
+          <Text preset="small" ink="muted">
+            {t('premium.freeList')}
+          </Text>
+        </Card>
+      </ScrollBody>
+    </Screen>
+  );
 }

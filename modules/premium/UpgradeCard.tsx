@@ -1,3 +1,24 @@
-export function UpgradeCard(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { navigate } from '@/hooks/navigation';
+import { usePremium } from '@/stores/access';
+
+/** The ad slot. It shows the app's own offer: there is no ad network. */
+export function UpgradeCard(): ReactElement | null {
+  const { t } = useTranslation();
+  if (usePremium()) return null;
+  return (
+    <Card>
+      <ListRow
+        icon="star"
+        title={t('premium.upgrade')}
+        line={t('premium.upgradeHint')}
+        testID="upgrade-card"
+        onPress={() => navigate('Paywall')}
+      />
+    </Card>
+  );
 }

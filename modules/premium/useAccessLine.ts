@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { trialLeft } from '@/domain/access';
+import { HOUR } from '@/domain/dates';
+import { usePremium } from '@/stores/access';
+import { useEntitlement } from '@/stores/billing';
+import { useClock } from '@/stores/clock';
+import { useSetting } from '@/stores/settings';
+
+/** Says whether the user is subscribed, on the trial or on the free version. */
+export function useAccessLine(): string {
+  const { t } = useTranslation();
+  const premium = usePremium();
+  const { active } = useEntitlement();
+  const trialStartAt = useSetting('trialStartAt');
+  const hours = useClock(() => Math.ceil(trialLeft(trialStartAt, Date.now()) / HOUR) - 1);
+  if (active) return t('premium.active');
+  if (!premium) return t('premium.freeVersion');
+  return hours > 0 ? t('premium.trialHours', { hours }) : t('premium.trialLastHour');
+}
