@@ -59,6 +59,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withoutPush',
     './plugins/withExactAlarms',
+    './plugins/withStoreBilling',
     ['./plugins/withStorageCap', { megabytes: 1024 }],
     [
       'expo-splash-screen',
