@@ -1,7 +1,24 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui/Screen';
+import { Header } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { CREDITS } from '@/modules/settings/credits';
+import { Section } from '@/modules/settings/Section';
 
 export function CreditsScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header back title={t('credits.title')} />
+      <ScrollBody>
+        {CREDITS.map(({ kind, works, licence, source }) => (
+          <Section key={kind} title={t(`credits.${kind}`)}>
+            <ListRow title={works} line={`${licence}\n${source}`} />
+          </Section>
+        ))}
+      </ScrollBody>
+    </Screen>
+  );
 }

@@ -1,7 +1,65 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui/Screen';
+import { Header } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { navigate, openTab } from '@/hooks/navigation';
+import { replayGuide } from '@/modules/guide/progress';
+import { UpgradeCard } from '@/modules/premium/UpgradeCard';
+import { AccessCard } from '@/modules/settings/AccessCard';
+import { DataSection } from '@/modules/settings/DataSection';
+import { Preferences } from '@/modules/settings/Preferences';
+import { Section } from '@/modules/settings/Section';
 
 export function MeScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header kicker={t('me.kicker')} title={t('tabs.Me')} />
+      <ScrollBody>
+        <AccessCard />
+        <Section title={t('me.progress')}>
+          <ListRow
+            icon="bar-chart-2"
+            title={t('stats.title')}
+            testID="me-stats"
+            onPress={() => navigate('Stats')}
+          />
+          <ListRow
+            icon="gift"
+            title={t('counters.title')}
+            testID="me-counters"
+            onPress={() => navigate('Counters')}
+          />
+        </Section>
+        <Preferences />
+        <DataSection />
+        <Section title={t('me.help')}>
+          <ListRow
+            icon="grid"
+            title={t('widgets.title')}
+            testID="me-widgets"
+            onPress={() => navigate('WidgetsHelp')}
+          />
+          <ListRow
+            icon="compass"
+            title={t('me.replayGuide')}
+            testID="me-guide"
+            onPress={() => {
+              replayGuide();
+              openTab('Plans');
+            }}
+          />
+          <ListRow
+            icon="info"
+            title={t('credits.title')}
+            testID="me-credits"
+            onPress={() => navigate('Credits')}
+          />
+        </Section>
+        <UpgradeCard />
+      </ScrollBody>
+    </Screen>
+  );
 }

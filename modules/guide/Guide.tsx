@@ -1,17 +1,23 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, useEffect } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { updateSettings, useSetting } from '@/stores/settings';
+import type { Anchor } from '@/components/ui/anchors';
+import { useSetting } from '@/stores/settings';
+
+import { type Step, useGuide, watchProgress } from './progress';
+import { Tip } from './Tip';
+
+/** What each step points at, by screen. On any other screen the guide waits out of sight. */
+const TARGETS: Record<Step, Record<string, Anchor>> = {
+  create: { Plans: 'create' },
+  save: { PlanEditor: 'save' },
+  checkIn: { Plans: 'checkIn' },
+  focus: { Plans: 'focusTab', Focus: 'focusStart' },
+};
 
 export function Guide(): ReactElement | null {
-  const { t } = useTranslation();
-  if (useSetting('guideDone')) return null;
-  return (
-    <Button
-      label={t('common.close')}
-      testID="guide-skip"
-      onPress={() => updateSettings({ guideDone: true })}
-    />
-  );
+  const done = useSetting('guideDone');
+  const { step, screen } = useGuide();
+  useEffect(() => (done ? undefined : watchProgress()), [done]);
+  const anchor = TARGETS[step][screen ?? ''];
+  return done || !anchor ? null : <Tip step={step} anchor={anchor} />;
 }

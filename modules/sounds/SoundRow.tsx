@@ -1,3 +1,32 @@
-export function SoundRow(): null {
-  return null;
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { effectiveSound } from '@/domain/sounds';
+import { usePremium } from '@/stores/access';
+import { useSetting } from '@/stores/settings';
+
+import { SoundPicker } from './SoundPicker';
+
+export function SoundRow(): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const chosen = effectiveSound(useSetting('soundId'), usePremium());
+  return (
+    <>
+      <ListRow
+        icon="music"
+        title={t('sounds.title')}
+        value={t(`sounds.names.${chosen}`)}
+        testID="sound-row"
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={t('sounds.title')} onClose={() => setOpen(false)}>
+          <SoundPicker chosen={chosen} />
+        </Sheet>
+      )}
+    </>
+  );
 }

@@ -1,0 +1,105 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+
+import type { Anchor } from '@/components/ui/anchors';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row, Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { LAYOUT, RADIUS, SPACE } from '@/constants/spacing';
+import { useClearance } from '@/hooks/useClearance';
+import { themedStyles } from '@/hooks/useTheme';
+
+import { finishGuide, nextStep, type Step, STEPS } from './progress';
+import { useAnchorBox } from './useAnchorBox';
+
+const RING_GAP = 5;
+
+const useStyles = themedStyles((theme) => ({
+  through: { pointerEvents: 'box-none' },
+  ring: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    borderWidth: 3,
+    borderRadius: RADIUS.round,
+    borderColor: theme.ink.amber,
+  },
+  dock: { position: 'absolute', left: LAYOUT.gutter, right: LAYOUT.gutter, alignItems: 'center' },
+  card: {
+    width: '100%',
+    maxWidth: 420,
+    gap: SPACE.sm,
+    backgroundColor: theme.surface,
+    borderColor: theme.ink.amber,
+  },
+  buttons: { justifyContent: 'flex-end' },
+}));
+
+/** The card's distance from the bottom: its usual one, or above the control where it would cover that. */
+function bottomFor(box: LayoutRectangle | null, usual: number, card: number, frame: number): number {
+  if (!box) return usual;
+  const top = frame - usual - card;
+  const covers = box.y + box.height + RING_GAP > top && box.y < top + card;
+  if (!covers) return usual;
+  return box.y > card + SPACE.huge ? frame - box.y + SPACE.lg : frame - box.y - box.height - SPACE.lg - card;
+}
+
+/** A ring round the control and a card that says what to do with it. Only the card takes taps. */
+export function Tip({ step, anchor }: { step: Step; anchor: Anchor }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { content, tabBar } = useClearance();
+  const [frame, setFrame] = useState<View | null>(null);
+  const [frameHeight, setFrameHeight] = useState(0);
+  const [cardHeight, setCardHeight] = useState(0);
+  const box = useAnchorBox(anchor, frame);
+  // The editor has no tab bar or "+" to stay clear of.
+  const bottom = bottomFor(box, step === 'save' ? tabBar : content + SPACE.sm, cardHeight, frameHeight);
+  return (
+    <View
+      ref={setFrame}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, styles.through]}
+      onLayout={(event) => setFrameHeight(event.nativeEvent.layout.height)}
+    >
+      {box && (
+        <View
+          testID="guide-ring"
+          style={[
+            styles.ring,
+            {
+              left: box.x - RING_GAP,
+              top: box.y - RING_GAP,
+              width: box.width + 2 * RING_GAP,
+              height: box.height + 2 * RING_GAP,
+            },
+          ]}
+        />
+      )}
+      <View style={[styles.dock, styles.through, { bottom }]}>
+        <Card
+          testID="guide"
+          style={styles.card}
+          onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}
+        >
+          <Stack gap="xs" aria-live="polite">
+            <Text preset="kicker" ink="amber">
+              {t('guide.step', { step: STEPS.indexOf(step) + 1, total: STEPS.length })}
+            </Text>
+            <Text preset="strong">{t(`guide.steps.${step}`)}</Text>
+          </Stack>
+          <Row wrap style={styles.buttons}>
+            <Button kind="plain" small label={t('guide.skip')} testID="guide-skip" onPress={finishGuide} />
+            <Button
+              small
+              label={t(step === 'focus' ? 'common.done' : 'guide.next')}
+              testID="guide-next"
+              onPress={nextStep}
+            />
+          </Row>
+        </Card>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import type { LayoutRectangle, View } from 'react-native';
+
+import { type Anchor, anchorsNamed } from '@/components/ui/anchors';
+
+/** Nothing reports that a control has scrolled or slid into place, so it is measured again and again. */
+const MEASURE_MS = 200;
+
+const measure = (view: View): Promise<LayoutRectangle> =>
+  new Promise((resolve) => view.measureInWindow((x, y, width, height) => resolve({ x, y, width, height })));
+
+/** Where the first showing control of that name is, measured from the corner of `frame`. */
+export function useAnchorBox(anchor: Anchor, frame: View | null): LayoutRectangle | null {
+  const [box, setBox] = useState<LayoutRectangle | null>(null);
+  useEffect(() => {
+    if (!frame) return undefined;
+    const look = async (): Promise<void> => {
+      const [origin, boxes] = await Promise.all([
+        measure(frame),
+        Promise.all(anchorsNamed(anchor).map(measure)),
+      ]);
+      const seen = boxes.find(({ y, width }) => width > 0 && y >= origin.y && y < origin.y + origin.height);
+      const next = seen ? { ...seen, x: seen.x - origin.x, y: seen.y - origin.y } : null;
+      setBox((last) => (JSON.stringify(last) === JSON.stringify(next) ? last : next));
+    };
+    void look();
+    const interval = setInterval(() => void look(), MEASURE_MS);
+    return () => clearInterval(interval);
+  }, [anchor, frame]);
+  return box;
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { localDay } from '@/domain/dates';
+import { navigate } from '@/hooks/navigation';
+import { useToday } from '@/stores/clock';
+import { useDataStore } from '@/stores/data';
+import { useLockType } from '@/stores/deviceChecks';
+import { useFormat } from '@/stores/locale';
+
+import { Section } from './Section';
+
+export function DataSection(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const lockType = useLockType();
+  const last = useDataStore((state) => state.device.backups.lastFileBackupAt);
+  const date = last && format.relativeDay(localDay(Date.parse(last)), today);
+  return (
+    <Section title={t('me.data')}>
+      <ListRow
+        icon="lock"
+        title={t('lock.title')}
+        value={lockType === 'none' ? t('common.none') : t(`lock.types.${lockType}`)}
+        testID="me-lock"
+        onPress={() => navigate('Lock')}
+      />
+      <ListRow
+        icon="cloud"
+        title={t('backup.title')}
+        line={date ? t('me.lastBackup', { date }) : t('me.noBackup')}
+        testID="me-backup"
+        onPress={() => navigate('Backup')}
+      />
+      <ListRow
+        icon="trash-2"
+        title={t('recentlyDeleted.title')}
+        testID="me-deleted"
+        onPress={() => navigate('RecentlyDeleted')}
+      />
+    </Section>
+  );
+}

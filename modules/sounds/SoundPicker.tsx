@@ -1,0 +1,99 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Slider } from '@/components/ui/Slider';
+import { Row, Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { AMBIENCE_IDS, type SoundId, TRACK_IDS } from '@/constants/sounds';
+import { isFreeSound } from '@/domain/sounds';
+import { requirePremium } from '@/hooks/requirePremium';
+import { usePremium } from '@/stores/access';
+import { updateSettings, useSetting } from '@/stores/settings';
+
+import { startPreview, stopPreview, usePreview } from './playback';
+
+const GROUPS = [
+  ['music', TRACK_IDS],
+  ['ambience', AMBIENCE_IDS],
+] as const;
+
+function choose(soundId: SoundId): void {
+  stopPreview();
+  if (isFreeSound(soundId) || requirePremium()) updateSettings({ soundId });
+}
+
+function SoundChoice({ id, selected }: { id: SoundId; selected: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const premium = usePremium();
+  const previewing = usePreview((preview) => preview.id === id);
+  const name = t(`sounds.names.${id}`);
+  return (
+    <Row>
+      <IconButton
+        icon={previewing ? 'square' : 'play'}
+        ink="accent"
+        label={previewing ? t('sounds.stopPreview') : t('sounds.preview', { name })}
+        testID={`sound-preview-${id}`}
+        onPress={() => (previewing ? stopPreview() : startPreview(id))}
+      />
+      <Stack grow>
+        <ChoiceRow
+          title={name}
+          selected={selected}
+          locked={!premium && !isFreeSound(id)}
+          testID={`sound-${id}`}
+          onPress={() => choose(id)}
+        />
+      </Stack>
+    </Row>
+  );
+}
+
+function Volume(): ReactElement {
+  const { t } = useTranslation();
+  const volume = useSetting('volume');
+  return (
+    <Row gap="md">
+      <Icon name="volume-2" ink="accent" />
+      <Stack grow>
+        <Slider
+          label={t('sounds.volume')}
+          value={Math.round(volume * 100)}
+          testID="sound-volume"
+          onChange={(percent) => updateSettings({ volume: percent / 100 })}
+        />
+      </Stack>
+    </Row>
+  );
+}
+
+export function SoundPicker({ chosen }: { chosen: SoundId }): ReactElement {
+  const { t } = useTranslation();
+  useEffect(() => stopPreview, []);
+  return (
+    <>
+      <Volume />
+      <ChoiceRow
+        icon="volume-x"
+        title={t('sounds.names.silence')}
+        selected={chosen === 'silence'}
+        testID="sound-silence"
+        onPress={() => choose('silence')}
+      />
+      {GROUPS.map(([group, ids]) => (
+        <View key={group}>
+          <Text preset="kicker" ink="muted" role="heading" aria-level={2}>
+            {t(`sounds.${group}`)}
+          </Text>
+          {ids.map((id) => (
+            <SoundChoice key={id} id={id} selected={id === chosen} />
+          ))}
+        </View>
+      ))}
+    </>
+  );
+}
