@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -32,7 +32,8 @@ export function MonthPage({ date, days, onTurn, footer }: Props): ReactElement {
   const format = useFormat();
   const weekdays = weekdaysFrom(useWeekStart());
   const body = useBodyProps();
-  const chosen = days[dayOfMonth(date) - 1];
+  // The tiles answer the tap, and the list follows a frame later.
+  const chosen = useDeferredValue<CalendarDay | null | undefined>(days[dayOfMonth(date) - 1], null);
   const words = { t, format };
   const entries: Entry[] = chosen
     ? [
@@ -76,9 +77,11 @@ export function MonthPage({ date, days, onTurn, footer }: Props): ReactElement {
         </Stack>
       }
       ListEmptyComponent={
-        <Text preset="small" ink="muted">
-          {t('calendar.nothing')}
-        </Text>
+        chosen ? (
+          <Text preset="small" ink="muted">
+            {t('calendar.nothing')}
+          </Text>
+        ) : null
       }
       ListFooterComponent={<>{footer}</>}
     />
