@@ -24,9 +24,13 @@ const WIDGETS = [
 
 /** The reasons that iOS shows when it asks for Face ID or photos. */
 function usageStrings(language: string): Record<string, string> {
-  const file = join(__dirname, 'locales', language, 'device.json');
+  const file = join(__dirname, 'locales', `${language}.json`);
   const { phone }: typeof english = existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : english;
-  return { NSFaceIDUsageDescription: phone.faceId, NSPhotoLibraryUsageDescription: phone.photos };
+  return {
+    NSFaceIDUsageDescription: phone.faceId,
+    NSPhotoLibraryUsageDescription: phone.photos,
+    NSPhotoLibraryAddUsageDescription: phone.savePhotos,
+  };
 }
 
 const config: ExpoConfig = {
@@ -44,7 +48,10 @@ const config: ExpoConfig = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      RCTAsyncStorageExcludeFromBackup: false,
+      NSPhotoLibraryAddUsageDescription: english.phone.savePhotos,
+    },
   },
   android: {
     package: APP_ID,

@@ -83,7 +83,11 @@ async function checkAndroid() {
 
 function checkIos() {
   const info = read('ios/FocusPlanner/Info.plist').replace(/\s+/g, '');
-  assert.deepEqual(info.match(/NS\w+(?=UsageDescription)/g), ['NSFaceID', 'NSPhotoLibrary']);
+  assert.deepEqual(info.match(/NS\w+(?=UsageDescription)/g).sort(), [
+    'NSFaceID',
+    'NSPhotoLibrary',
+    'NSPhotoLibraryAdd',
+  ]);
   assert.match(info, /UIBackgroundModes<\/key><array><string>audio<\/string><\/array>/);
   assert.match(info, /RCTAsyncStorageExcludeFromBackup<\/key><false\/>/);
   assert.match(info, /NSSupportsLiveActivities<\/key><true\/>/);
