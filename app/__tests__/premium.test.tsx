@@ -47,6 +47,7 @@ const ITEMS = [
   ['a decorative paper', '/memo', ['memo-paper', 'paper-stars']],
   ['a clock style', '/focus', ['focus-start', 'timer-flip-clock', 'flip-style', 'clock-style-neon']],
   ['a widget style', '/widgets', ['widget-style-indigo']],
+  ['an ambient sound', '/focus', ['sound-row', 'sound-ocean']],
   ['the gesture lock', '/lock', ['lock-choose-gesture']],
   ['advanced statistics', '/stats', ['stats-advanced']],
   ['the CSV export', '/stats', ['stats-export-csv']],
