@@ -1,9 +1,81 @@
-import { expect, openApp, test } from './app';
-import { exportBackup, importBackup } from './steps/backup';
+import { aMemo } from '../testing/memos';
+import { expect, openApp, reopen, shown, shownText, test } from './app';
+import { backupOf, chooseBackup, exportBackup, importBackup } from './steps/backup';
+import { addPhoto } from './steps/memos';
 
-test('an imported record survives a reload and is exported again', async ({ page }) => {
+const exported = async (page) => JSON.parse((await exportBackup(page)).text);
+
+async function writeMemo(page, text) {
+  await shown(page, 'memo-add').click();
+  await shown(page, 'memo-editor').pressSequentially(text);
+}
+
+test('acceptance 9: a deleted memo and its photo return from a backup file', async ({ page }) => {
+  await openApp(page, { path: '/memos' });
+  await writeMemo(page, 'Trip');
+  await addPhoto(page, 'assets/images/icon.png');
+  const photo = shown(page, 'memo-editor').locator('figure img');
+  await expect(photo).toBeVisible();
+  const file = await exportBackup(page);
+  expect(file.name).toContain('2027-01-13');
+
+  await reopen(page, '/memos');
+  await shown(page, 'memo-row').click();
+  await shown(page, 'memo-delete').click();
+  await shown(page, 'memos-deleted').click();
+  await shown(page, 'deleted-purge').click();
+  await shown(page, 'confirm').click();
+  expect(await exported(page)).toMatchObject({ memos: [], photos: [] });
+
+  await importBackup(page, file.text);
+  await reopen(page, '/memos');
+  await shown(page, 'memo-row').click();
+  await expect(shown(page, 'memo-editor')).toContainText('Trip');
+  await expect(photo).toBeVisible();
+});
+
+test('undoing a restore swaps the two sets of data, also after a restart', async ({ page }) => {
   await openApp(page);
-  await importBackup(page, { categories: [{ id: 'a', name: 'Work' }] });
+  await importBackup(page, { memos: [aMemo('Earlier')] });
+  await importBackup(page, { memos: [aMemo('Later')] });
+  for (const text of ['Earlier', 'Later']) {
+    await page.reload();
+    await shown(page, 'backup-undo').click();
+    await shown(page, 'confirm').click();
+    await expect(shownText(page, 'The earlier data is back.')).toBeVisible();
+    expect((await exported(page)).memos).toEqual([aMemo(text)]);
+  }
+});
+
+test('a refused file names its cause, and changes nothing', async ({ page }) => {
+  await openApp(page);
+  await importBackup(page, { memos: [aMemo('Kept')] });
+  for (const [file, cause] of [
+    [JSON.stringify(backupOf()).slice(0, -20), 'ends too early'],
+    ['{"tasks":[]}', 'not a Focus Planner backup'],
+    [{ schemaVersion: 99 }, 'newer version'],
+    [{ memos: [aMemo('Twin'), aMemo('Twin')] }, 'duplicate'],
+  ] as const) {
+    await chooseBackup(page, file);
+    await expect(shown(page, 'backup-error')).toContainText(cause);
+  }
   await page.reload();
-  expect(JSON.parse((await exportBackup(page)).text).categories).toEqual([{ id: 'a', name: 'Work' }]);
+  expect((await exported(page)).memos).toEqual([aMemo('Kept')]);
+});
+
+test('a second tab waits, and takes over with the last words of the first', async ({ page, context }) => {
+  await openApp(page, { path: '/memos' });
+  const second = await context.newPage();
+  await second.goto('/memos');
+  await expect(shown(second, 'other-tab')).toBeVisible();
+  await writeMemo(page, 'First');
+  await shown(second, 'use-here').click();
+  await expect(shown(second, 'memo-row')).toContainText('First');
+  await expect(shown(page, 'other-tab')).toBeVisible();
+  await writeMemo(second, 'Second');
+  await shown(second, 'back').click();
+  await second.close();
+  await expect(shown(page, 'memo-editor')).toBeVisible();
+  await reopen(page, '/memos');
+  await expect(shown(page, 'memo-row')).toContainText(['Second', 'First']);
 });

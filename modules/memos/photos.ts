@@ -8,7 +8,7 @@ import { listPhotos, photoAddress, readPhotoBase64, removePhotos, savePhoto } fr
 import { pickFromLibrary } from '@/services/photoPicker';
 import { scalePhoto } from '@/services/photoScaling';
 import { showToast } from '@/services/toast';
-import { flushData, useDataStore } from '@/stores/data';
+import { flushData, getStorage, useDataStore } from '@/stores/data';
 import { confirm } from '@/stores/dialog';
 
 /** Photos that an editor has held since launch. Undo or paste can bring one back, though no memo lists it. */
@@ -78,6 +78,8 @@ export async function releasePhotos(datasetId: string, names: readonly string[])
 
 /** Removes the photos that were taken out of their memos before this launch. */
 export async function sweepPhotos(datasetId: string): Promise<void> {
+  // A value that the user went on without may be the only one to name a photo.
+  if (getStorage().dataset.hasGaps) return;
   const names = await listPhotos(datasetId).catch(() => []);
   const held = new Set(useHeld.getState().names);
   await releasePhotos(

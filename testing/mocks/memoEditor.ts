@@ -1,7 +1,7 @@
 /**
  * The editor runs in a web view, so a text field stands in for it: `typeInto('memo-editor', text)` writes a
- * paragraph for each line, and `tap('memo-add-photo')` adds what the picker returns. The real one is tested in
- * the browser.
+ * paragraph for each line, and `tap('memo-add-photo')` adds what the picker returns. It knows no other block.
+ * The real one is tested in the browser.
  */
 jest.mock('@/modules/memos/editor/RichEditor', () => {
   const { createElement, Fragment, useEffect, useState } = jest.requireActual('react');
@@ -9,12 +9,16 @@ jest.mock('@/modules/memos/editor/RichEditor', () => {
   const { photosOf, textOf, withPhotos } = jest.requireActual('@/domain/memos/document');
   const paragraph = (text) => ({ type: 'paragraph', ...(text && { content: [{ type: 'text', text }] }) });
 
-  function RichEditor({ load, onChange, pickPhotos }) {
+  function RichEditor({ load, onChange, onUnsupported, pickPhotos }) {
     const [document, setDocument] = useState(null);
     useEffect(() => {
       if (!document) load().then((json) => setDocument(JSON.parse(json)));
     }, [document, load]);
-    if (!document) return null;
+    const known = !document?.content?.some(({ type }) => type !== 'paragraph' && type !== 'photo');
+    useEffect(() => {
+      if (!known) onUnsupported();
+    }, [known, onUnsupported]);
+    if (!document || !known) return null;
     const change = (changed) => {
       setDocument(changed);
       onChange(JSON.stringify(changed));

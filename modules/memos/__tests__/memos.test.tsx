@@ -1,8 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { headOf } from '@/domain/memos/document';
-import { getData } from '@/stores/data';
-import { killApp, launchApp, seed, setAppState, tap, typeInto, wait } from '@/testing/app';
+import { savePhoto } from '@/services/photoFiles';
+import { getData, getStorage, readDocument } from '@/stores/data';
+import { killApp, launchApp, seed, setAppState, tap, tapText, typeInto, wait } from '@/testing/app';
+import { enterPin, seedLock } from '@/testing/lock';
+import { aMemo } from '@/testing/memos';
 
 const { disk } = jest.requireMock('expo-file-system');
 const photos = () =>
@@ -13,6 +18,17 @@ async function startMemo() {
   await launchApp('/memos');
   await tap('memo-add');
   await wait();
+}
+
+const seedMemos = (...memos) =>
+  seed(
+    { put: { memos: memos.map((memo) => headOf(memo, memo.id)) } },
+    Object.fromEntries(memos.map((memo) => [memo.id, JSON.stringify(memo.richText)])),
+  );
+
+async function saveName(name) {
+  await typeInto('name-input', name);
+  await tap('confirm');
 }
 
 async function restart() {
@@ -54,21 +70,116 @@ test('photos are scaled and kept by name, until 30 days after their memo is dele
 });
 
 test('a document that cannot be read opens no editor', async () => {
-  const at = '2027-01-01T00:00:00.000Z';
-  const fields = {
-    id: 'm',
-    categoryId: null,
-    photoUris: [],
-    paperId: 'plain',
-    softness: 0,
-    createdAt: at,
-    updatedAt: at,
-  };
-  await seed(
-    { put: { memos: [headOf({ ...fields, richText: { type: 'doc' } }, 'd')] } },
-    { d: '{"type":"do' },
-  );
+  await seed({ put: { memos: [headOf(aMemo('m'), 'd')] } }, { d: '{"type":"do' });
   await launchApp('/memo/m');
   expect(screen.getByText('This memo could not be read')).toBeTruthy();
   expect(screen.queryByTestId('memo-editor')).toBeNull();
+});
+
+test('a document with unknown nodes is never saved over, even by a change of paper', async () => {
+  const memo = aMemo('Budget', 'table');
+  await seedMemos(memo);
+  await launchApp('/memo/Budget');
+  expect(screen.getByTestId('memo-read-only')).toBeTruthy();
+  await tap('memo-paper');
+  await tap('paper-grid');
+  await wait(1000);
+  await restart();
+  const { documentId, paperId } = getData().memos.get('Budget');
+  expect([paperId, await readDocument(documentId)]).toEqual(['grid', JSON.stringify(memo.richText)]);
+});
+
+test('the list opens without reading a document', async () => {
+  await seedMemos(aMemo('One'), aMemo('Two'));
+  const reads = jest.mocked(AsyncStorage.getItem).mockClear();
+  const documentsRead = () => reads.mock.calls.filter(([key]) => key.includes('/document/'));
+  await restart();
+  expect(screen.getAllByTestId('memo-row')).toHaveLength(2);
+  expect(documentsRead()).toHaveLength(0);
+  await tap('memo-row');
+  expect(documentsRead()).not.toHaveLength(0);
+});
+
+test('categories are created, unique and renamed, and deleting one keeps its memos', async () => {
+  await startMemo();
+  await typeInto('memo-editor', 'abc');
+  await tap('memo-category');
+  await tap('category-add');
+  await saveName('Work');
+  await tap('back');
+  await tap('memo-categories');
+  expect(screen.getByTestId('category-row')).toHaveTextContent(/Work.*1 memo/);
+  await tap('category-add');
+  await saveName(' work ');
+  expect(screen.getByText('A category with this name already exists.')).toBeTruthy();
+  await saveName('Zoo');
+  await tap('category-rename');
+  await saveName('Office');
+  expect(screen.getAllByTestId('category-row')[0]).toHaveTextContent(/Office.*1 memo/);
+  await tap('category-delete');
+  await tap('confirm');
+  await restart();
+  expect(getData().categories.all()).toMatchObject([{ name: 'Zoo' }]);
+  expect(getData().memos.all()).toMatchObject([{ title: 'abc', categoryId: null }]);
+});
+
+test('a deleted memo comes back with its last words, by undo or from Recently deleted', async () => {
+  await startMemo();
+  await typeInto('memo-editor', 'abc');
+  await tap('memo-delete');
+  expect(screen.queryByTestId('memo-row')).toBeNull();
+  await tap('toast-action');
+  await tap('memo-row');
+  await typeInto('memo-editor', `${screen.getByTestId('memo-editor').props.value} def`);
+  await tap('memo-delete');
+  await restart();
+  await tap('memos-deleted');
+  await tap('deleted-restore');
+  await restart();
+  await tap('memo-row');
+  expect(screen.getByTestId('memo-editor').props.value).toBe('abc def');
+});
+
+test('a denied photo permission explains itself and offers the settings', async () => {
+  const picker = jest.requireMock('expo-image-picker');
+  picker.launchImageLibraryAsync.mockRejectedValueOnce(new Error('Missing permission'));
+  picker.getMediaLibraryPermissionsAsync.mockResolvedValueOnce({ status: 'denied' });
+  await startMemo();
+  await tap('memo-add-photo');
+  expect(screen.getByText('Allow access to photos')).toBeTruthy();
+  await tapText('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('a relock in mid-edit hides the words and loses none', async () => {
+  await seed();
+  await seedLock();
+  await launchApp('/memos');
+  await enterPin();
+  await tap('memo-add');
+  await typeInto('memo-editor', 'abc');
+  await setAppState('background');
+  await setAppState('active');
+  expect(screen.queryByTestId('memo-editor')).toBeNull();
+  await enterPin();
+  expect(screen.getByTestId('memo-editor').props.value).toBe('abc');
+  await typeInto('memo-editor', 'abc def');
+  await setAppState('background');
+  await restart();
+  expect(getData().memos.all()).toMatchObject([{ title: 'abc def' }]);
+});
+
+test.each([
+  [false, []],
+  [true, ['2048x1536']],
+])('where stored data has gaps: %s, the sweep leaves %j of the unused photos', async (hasGaps, left) => {
+  await seed();
+  disk.files.set('file:///cache/picked', Buffer.from('2048x1536'));
+  await savePhoto(getStorage().dataset.id, 'unused.jpg', 'file:///cache/picked');
+  const gaps = jest
+    .spyOn(Object.getPrototypeOf(getStorage().dataset), 'hasGaps', 'get')
+    .mockReturnValue(hasGaps);
+  await restart();
+  gaps.mockRestore();
+  expect(photos()).toEqual(left);
 });

@@ -1,0 +1,14 @@
+const CREATED = '2027-01-01T00:00:00.000Z';
+
+/** A whole memo of one block, as a backup holds it. Its id is its text. */
+export const aMemo = (text: string, type = 'paragraph') => ({
+  id: text,
+  categoryId: null,
+  photoUris: [],
+  paperId: 'plain',
+  softness: 0,
+  createdAt: CREATED,
+  updatedAt: CREATED,
+  deletedAt: null,
+  richText: { type: 'doc' as const, content: [{ type, content: [{ type: 'text', text }] }] },
+});
