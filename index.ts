@@ -3,5 +3,7 @@ import '@/modules/widgets/register';
 import { registerRootComponent } from 'expo';
 
 import { Root } from '@/app/Root';
+import { finishSignInPopup } from '@/services/api/signInReturn';
 
-registerRootComponent(Root);
+// The app must not start in the sign-in popup, where it would wait for the storage that its opener holds.
+if (!finishSignInPopup()) registerRootComponent(Root);

@@ -2,7 +2,11 @@ import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './scripts/browser.mjs';
 
-const port = process.env.E2E_PORT ?? '4173';
+const port = Number(process.env.E2E_PORT ?? 4173);
+const cloudPort = port + 1000;
+const CLOUD = '**/cloud.spec.ts';
+
+const serve = (folder, at) => ({ command: `node scripts/serve.mjs ${folder} ${at}`, port: at });
 
 export default defineConfig({
   testDir: 'e2e',
@@ -12,7 +16,12 @@ export default defineConfig({
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'line',
-  webServer: { command: `node scripts/serve.mjs dist ${port}`, port: Number(port) },
+  webServer: [serve('dist', port), serve('dist-cloud', cloudPort)],
+  projects: [
+    { name: 'app', testIgnore: CLOUD },
+    // The same app, built with a server's address.
+    { name: 'cloud', testMatch: CLOUD, use: { baseURL: `http://127.0.0.1:${cloudPort}` } },
+  ],
   use: {
     baseURL: `http://127.0.0.1:${port}`,
     viewport: { width: 390, height: 844 },

@@ -17,4 +17,5 @@ for (const zone of OTHER_ZONES)
   run('npx jest --selectProjects rules --testPathPattern domain', { TEST_ZONE: zone });
 run('npm test --prefix server');
 run('npm run build:web');
+run('node scripts/build-web.mjs dist-cloud', { EXPO_PUBLIC_API_URL: 'http://127.0.0.1:4787' });
 run('npx playwright test');

@@ -1,5 +1,28 @@
 import { z } from 'zod';
 
+import { timestamp } from './fields';
+
+export const providerSchema = z.enum(['apple', 'google']);
+export type Provider = z.infer<typeof providerSchema>;
+
 /** What this device remembers of its cloud backups. The sign-in token is in secure storage instead. */
-export const cloudStateSchema = z.object({ automatic: z.boolean().default(false) });
+export const cloudStateSchema = z.object({
+  automatic: z.boolean().default(false),
+  /** Null while signed out. */
+  provider: providerSchema.nullable().default(null),
+  installId: z.string().default(''),
+  lastBackupAt: timestamp.nullable().default(null),
+  /** The version that was newest when the user last restored from the cloud. */
+  acceptedVersionId: z.string().nullable().default(null),
+});
 export type CloudState = z.infer<typeof cloudStateSchema>;
+
+export const cloudVersionSchema = z.object({
+  id: z.string(),
+  createdAt: z.string().refine((text) => !Number.isNaN(Date.parse(text))),
+  sizeBytes: z.number(),
+  deviceName: z.string(),
+  kind: z.enum(['manual', 'auto']),
+  installId: z.string(),
+});
+export type CloudVersion = z.infer<typeof cloudVersionSchema>;

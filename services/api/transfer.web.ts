@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+import type { IncomingFile } from '../incomingFile';
+import type { OutgoingFile } from '../outgoingFile';
+import { authorized, TRANSFER_MS } from './authorized';
+import type { ApiResult } from './request';
+
+export const formPart = ({ blob }: OutgoingFile): Blob => blob ?? new Blob();
+
+export const download = (url: string): Promise<ApiResult<IncomingFile>> =>
+  authorized(
+    { url, responseType: 'blob', timeout: TRANSFER_MS },
+    z.instanceof(Blob).transform((blob) => ({ uri: '', blob })),
+  );
