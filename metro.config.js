@@ -7,12 +7,14 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// Public settings are written into transformed files, so a cache made with other values must not be used.
-config.cacheVersion = JSON.stringify(
-  Object.entries(process.env)
-    .filter(([name]) => /^EXPO_PUBLIC_(API_URL|.*PRODUCT.*)$/.test(name))
+// Public settings, and the DOM editor's absolute path, are written into transformed files. Metro's cache is shared
+// by every checkout on a machine, so one made with other values must not be used.
+config.cacheVersion = JSON.stringify([
+  __dirname,
+  ...Object.entries(process.env)
+    .filter(([name]) => /^EXPO_PUBLIC_(.*_URL|.*_PRODUCT)$/.test(name))
     .sort(),
-);
+]);
 
 // zod's own messages in some fifty languages are never shown.
 config.resolver.resolveRequest = (context, name, platform) =>

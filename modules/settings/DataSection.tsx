@@ -16,7 +16,8 @@ export function DataSection(): ReactElement {
   const format = useFormat();
   const today = useToday();
   const lockType = useLockType();
-  const last = useDataStore((state) => state.device.backups.lastFileBackupAt);
+  const { backups, cloud } = useDataStore((state) => state.device);
+  const last = [backups.lastFileBackupAt, cloud.lastBackupAt].filter(Boolean).sort().pop();
   const date = last && format.relativeDay(localDay(Date.parse(last)), today);
   return (
     <Section title={t('me.data')}>
