@@ -69,7 +69,7 @@ export class Storage {
     try {
       return await read();
     } finally {
-      this.readers--;
+      if (--this.readers === 0) for (const key of this.replaced) this.writer.dropValue(key);
     }
   }
 

@@ -49,6 +49,15 @@ export function rowsOf(key: string, text: string): Row[] {
 /** The key of the value to which a row belongs. */
 export const ownerOf = (rowKey: string): string => rowKey.replace(/#\d+$/, '');
 
+/** Frees the parts that a failed write left, which would take the room that its next try needs. */
+export async function discardParts(rows: readonly Row[]): Promise<void> {
+  const parts = rows.map(([key]) => key).filter((key) => key !== ownerOf(key));
+  if (parts.length === 0) return;
+  // A value that is there without its parts would count as damaged.
+  await keyValue.remove([...new Set(parts.map(ownerOf))]);
+  await keyValue.remove(parts);
+}
+
 async function readWhole(key: string): Promise<string | null> {
   const text = await readText(key);
   const split = text?.startsWith('{"parts"') ? parseValue(text, partsSchema) : null;

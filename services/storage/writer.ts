@@ -2,6 +2,7 @@ import { type Change, mergeChanges } from '@/domain/data/change';
 
 import { keyValue, type Row } from './keyValue';
 import type { Log } from './log';
+import { discardParts } from './values';
 
 const RETRY_MS = 3_000;
 
@@ -74,6 +75,7 @@ export class Writer {
     } catch {
       stored = false;
       for (const log of logs) log.seal();
+      await discardParts(pages).catch(() => undefined);
     }
     if (--this.writing === 0) {
       if (!this.isIdle) this.retry = setTimeout(() => this.schedule(), RETRY_MS);
