@@ -2,11 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 import { getNetworkStateAsync } from 'expo-network';
 
 import { request } from '@/services/api/request';
+import { localBilling } from '@/stores/billing';
 import { getDevice, updateDevice } from '@/stores/data';
+import { updateSettings } from '@/stores/settings';
 import { launchApp, seed, setAppState, tap, wait } from '@/testing/app';
 
 jest.mock('@/services/api/request', () => ({ apiUrl: () => 'https://backups.test', request: jest.fn() }));
 
+const LONG_AGO = '2026-01-01T00:00:00.000Z';
 const uploads = () => jest.mocked(request).mock.calls.filter(([{ method }]) => method === 'POST');
 
 async function launchSignedIn(upload) {
@@ -39,4 +42,22 @@ test('a token that the server no longer knows signs the user out', async () => {
   await wait(500);
   expect(screen.getByText('You were signed out. Sign in again.')).toBeTruthy();
   expect(screen.getByTestId('cloud-sign-in-apple')).toBeTruthy();
+});
+
+test.each([
+  ['trial', null, false, 1],
+  ['expired', LONG_AGO, false, 0],
+  ['subscribed', LONG_AGO, true, 1],
+  ['lapsed', LONG_AGO, true, 0],
+])('automatic backup in the %s state', async (state, trialStartAt, subscribed, expected) => {
+  await launchSignedIn({ kind: 'ok', value: {} });
+  await act(async () => {
+    if (trialStartAt) updateSettings({ trialStartAt });
+    if (subscribed) localBilling.switchOn('monthly');
+    if (state === 'lapsed') localBilling.expire();
+  });
+  await tap('cloud-automatic');
+  await wait(3000);
+  expect(uploads()).toHaveLength(expected);
+  expect(screen.queryAllByTestId('paywall')).toHaveLength(1 - expected);
 });

@@ -1,0 +1,353 @@
+import fc from 'fast-check';
+
+import { ARCHIVE_LIMITS } from '@/domain/backup/archive';
+import { memoAccess } from '@/domain/lock/lockType';
+import { watchNotices } from '@/modules/reminders/watchNotices';
+import { randomData } from '@/testing/randomData';
+import { phone, takeImage, usedBytes } from '@/testing/phoneStorage';
+import { scheduled } from '@/testing/recordingNotifier';
+import { aPlan } from '@/testing/records';
+import {
+  aMemo,
+  contents,
+  datasetId,
+  exportText,
+  fill,
+  openOn,
+  paragraphs,
+  reopen,
+  restore,
+  settle,
+  user,
+} from '@/testing/stores';
+
+import { exportBackup, restoreBackup, undoRestore, useBackupStatus } from '../backup';
+import { flushData, getData, getDevice, updateDevice, useDataStore } from '../data';
+import { useLockStore } from '../lock';
+import { getSettings, updateSettings } from '../settings';
+import { getTimer, startTimer } from '../timer';
+
+// A module that is loaded before the test helpers would otherwise wait on a faked timer.
+jest.mock('@/services/appState', () => ({
+  ...jest.requireActual('@/services/appState'),
+  breathe: async () => {},
+}));
+
+const SAMPLE = require('@/samples/backup-v1.json');
+
+const LOCK = { lockType: 'pin', pinHash: 'secret-pin', recoveryHash: 'secret-code' } as const;
+const { shareAsync } = jest.requireMock('expo-sharing');
+const planIds = () =>
+  getData()
+    .plans.all()
+    .map(({ id }) => id);
+const sampleWith = (edit) => {
+  const file = JSON.parse(JSON.stringify(SAMPLE));
+  edit(file);
+  return file;
+};
+
+test('export then import on another phone is the identity', async () => {
+  await fc.assert(
+    fc.asyncProperty(randomData, async (data) => {
+      await openOn();
+      await fill(data);
+      const [before, file] = [await contents(), await exportText()];
+      await openOn();
+      expect(await restore(file)).toEqual({ kind: 'restored' });
+      expect(await contents()).toEqual(before);
+      await reopen();
+      expect(await contents()).toEqual(before);
+    }),
+    { seed: 6, numRuns: 60 },
+  );
+});
+
+test.each([0, 1, 2, 3])(
+  'a character that straddles two pieces of the file survives (offset %i)',
+  async (offset) => {
+    await fill({
+      memos: [aMemo('long', { richText: paragraphs('a'.repeat(offset) + '😀'.repeat(70_000)) })],
+    });
+    const before = (await contents()).memos;
+    expect(await restore(await exportText())).toEqual({ kind: 'restored' });
+    expect((await contents()).memos).toEqual(before);
+  },
+);
+
+test('an export is named by its date, and is noted', async () => {
+  await exportBackup();
+  expect(shareAsync.mock.calls[0][0]).toMatch(/\/focus-planner-2027-01-13\.json$/);
+  expect(getDevice().backups.lastFileBackupAt).toBe('2027-01-13T13:00:00.000Z');
+});
+
+test('an export with a lost document and photo says so, and imports', async () => {
+  await fill({ memos: [aMemo('diary', { photoUris: ['gone.jpg'] })] });
+  phone.unreadable.add(`${datasetId()}/document/${getData().memos.get('diary').documentId}`);
+  await exportBackup();
+  expect(useBackupStatus.getState().outcome).toEqual({ kind: 'exported', lost: 2 });
+  expect(useDataStore.getState().setAside).toBe(1);
+  expect(await restore(await exportText())).toEqual({ kind: 'restored' });
+  expect(getData().memos.get('diary').title).toBe('diary');
+});
+
+describe('a file imports the same with', () => {
+  const text = JSON.stringify(SAMPLE, null, 2);
+  const mapObjects = (change) =>
+    JSON.stringify(SAMPLE, (_key, value) => (value?.constructor === Object ? change(value) : value));
+
+  test.each(
+    [
+      ['a byte-order mark', `\uFEFF${text}`],
+      ['CRLF', `${text.replaceAll('\n', '\r\n')}\r\n`],
+      ['other indentation', JSON.stringify(SAMPLE, null, '\t')],
+      ['another key order', mapObjects((value) => Object.fromEntries(Object.entries(value).reverse()))],
+      [
+        'unknown fields',
+        mapObjects((value) => (value.id || value.exportedAt ? { extra: [{ plans: [1] }], ...value } : value)),
+      ],
+      [
+        'escaped characters',
+        text.replace(/[^\0-~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`),
+      ],
+      ['another extension', text, 'backup.txt'],
+    ].map(([title, content, name]) => ({ title, content, name })),
+  )('$title', async ({ content, name }) => {
+    await restore(SAMPLE);
+    const expected = await contents();
+    await openOn();
+    expect(await restore(content, name)).toEqual({ kind: 'restored' });
+    expect(await contents()).toEqual(expected);
+  });
+});
+
+describe('a file is refused with its cause, and nothing changes', () => {
+  const nested = (depth: number) => JSON.parse('['.repeat(depth) + ']'.repeat(depth));
+  const unchangedBy = async (file) => {
+    await fill({
+      plans: [aPlan()],
+      memos: [aMemo('mine', { photoUris: ['a.jpg'] })],
+      photos: { 'a.jpg': 'AAEC' },
+    });
+    const [before, { values, files }] = [await contents(), takeImage()];
+    const outcome = await restore(file);
+    expect(user.asked).toEqual([]);
+    expect(await contents()).toEqual(before);
+    expect(takeImage().values).toEqual(values);
+    expect(takeImage().files).toEqual(files);
+    return outcome;
+  };
+
+  test.each([
+    ['truncated', JSON.stringify(SAMPLE).slice(0, -20), 'cutShort', ''],
+    ['empty', '', 'notBackup', ''],
+    ['not JSON', 'Dear diary', 'notBackup', ''],
+    ['damaged', JSON.stringify(SAMPLE).replace('"steps":[', '"steps":[}'), 'damaged', ''],
+    ["another app's JSON", { schemaVersion: 1, tasks: [] }, 'notBackup', ''],
+    ['version 99', { ...SAMPLE, schemaVersion: 99 }, 'newerVersion', 'schemaVersion'],
+    [
+      'version 99, said last',
+      { plans: [{ shape: 'new' }], schemaVersion: 99 },
+      'newerVersion',
+      'schemaVersion',
+    ],
+    ['a list missing', { ...SAMPLE, memos: undefined }, 'missingList', 'memos'],
+    ['duplicate ids', sampleWith(({ plans }) => (plans[1].id = plans[0].id)), 'duplicate', 'plans[1].id'],
+    ['02-31', sampleWith(({ plans }) => (plans[0].date = '2027-02-31')), 'badValue', 'plans[0].date'],
+    ['a step of no plan', sampleWith(({ steps }) => (steps[0].planId = 'x')), 'reference', 'steps[0].planId'],
+    [
+      'a photo named ../x',
+      sampleWith(({ photos }) => (photos[0].name = '../x')),
+      'photoName',
+      'photos[0].name',
+    ],
+    [
+      'a memo naming ../x',
+      sampleWith(({ memos }) => (memos[0].photoUris = ['../x'])),
+      'photoName',
+      'memos[0].photoUris',
+    ],
+    [
+      'a photo not in base64',
+      sampleWith(({ photos }) => (photos[0].base64 = '!!!!')),
+      'badValue',
+      'photos[0].base64',
+    ],
+    ['nested too deeply', { ...SAMPLE, extra: nested(ARCHIVE_LIMITS.depth) }, 'tooDeep', ''],
+  ])('%s', async (_title, file, kind, place) => {
+    expect(await unchangedBy(file)).toMatchObject({ kind: 'refused', fault: { kind, place } });
+  });
+
+  test.each([
+    ['fileBytes', 'tooLarge'],
+    ['records', 'tooMany'],
+    ['valueBytes', 'valueTooLarge'],
+  ] as const)('past the limit on %s', async (limit, kind) => {
+    const lowered = jest.replaceProperty(ARCHIVE_LIMITS, limit, 10);
+    // A value's size is checked between the pieces of a file, so this one spans several.
+    const outcome = await unchangedBy(
+      JSON.stringify({ ...SAMPLE, extra: 'a'.repeat(800_000) }).slice(0, -20),
+    );
+    lowered.restore();
+    expect(outcome).toMatchObject({ kind: 'refused', fault: { kind } });
+  });
+});
+
+describe('a restore', () => {
+  beforeEach(() =>
+    fill({ plans: [aPlan({ id: 'mine', date: '2027-01-13', startTime: '12:00', reminders: [0] })] }),
+  );
+
+  test('asks first, and changes nothing on a no', async () => {
+    startTimer(null);
+    await flushData();
+    const { values } = takeImage();
+    user.agrees = false;
+    expect(await restore(SAMPLE)).toBeNull();
+    expect(user.asked).toEqual([expect.stringContaining('Jan 12, 2027')]);
+    expect(getTimer()).toBeDefined();
+    expect([phone.values, takeImage().files.size]).toEqual([values, 0]);
+  });
+
+  test('fails on a full disk, and frees the room that it took', async () => {
+    const { values } = takeImage();
+    phone.capacity = usedBytes() + 2_000;
+    expect(await restore(SAMPLE)).toEqual({ kind: 'restoreFailed' });
+    expect([planIds(), phone.values]).toEqual([['mine'], values]);
+  });
+
+  test("leaves this device's values alone, and no export holds them", async () => {
+    updateDevice('lock', LOCK);
+    updateDevice('entitlement', { active: true, productId: 'secret-product' });
+    const device = getDevice();
+    expect(await exportText()).not.toMatch(/secret|lockType|entitlement/);
+    const restoring = restore({ ...SAMPLE, settings: { lockType: 'none', pinHash: 'theirs' } });
+    useLockStore.getState().request.answer(true);
+    expect(await restoring).toEqual({ kind: 'restored' });
+    await reopen();
+    expect([getDevice(), getSettings().memosLocked]).toEqual([device, true]);
+  });
+
+  test('of locked memos asks a device with no lock for a new PIN', async () => {
+    updateDevice('lock', LOCK);
+    const file = await exportText();
+    await openOn();
+    await restore(file);
+    expect(memoAccess(getDevice().lock, { ...getSettings(), unlocked: false })).toBe('needsPin');
+  });
+
+  const [EARLY, LATE] = ['2026-01-01T00:00:00.000Z', '2027-01-12T00:00:00.000Z'];
+  test.each([
+    [EARLY, LATE],
+    [LATE, EARLY],
+    [EARLY, null],
+    [null, EARLY],
+  ])('keeps the earlier trial of %s and %s, as does its undoing', async (here, inFile) => {
+    updateSettings({ trialStartAt: here });
+    await restore({ ...SAMPLE, settings: { trialStartAt: inFile } });
+    expect(getSettings().trialStartAt).toBe(EARLY);
+    await undoRestore();
+    await reopen();
+    expect(getSettings().trialStartAt).toBe(EARLY);
+  });
+
+  test('ends a running timer, whose session stays with the replaced data', async () => {
+    startTimer(null);
+    jest.setSystemTime(Date.now() + 300_000);
+    await restore(SAMPLE);
+    expect(getTimer()).toBeUndefined();
+    await undoRestore();
+    expect(await contents()).toMatchObject({ timers: [], focusSessions: [{ focusSeconds: 300 }] });
+  });
+
+  test('is undone by a confirmed swap, which keeps what was written since', async () => {
+    expect(useDataStore.getState().canUndoRestore).toBe(false);
+    await restore(SAMPLE);
+    await fill({ plans: [aPlan({ id: 'since' })], memos: [aMemo('since')] });
+    const restored = await contents();
+    await reopen();
+    expect(useDataStore.getState().canUndoRestore).toBe(true);
+    user.agrees = false;
+    await undoRestore();
+    expect(await contents()).toEqual(restored);
+    user.agrees = true;
+    await undoRestore();
+    expect(planIds()).toEqual(['mine']);
+    await undoRestore();
+    expect(await contents()).toEqual(restored);
+  });
+
+  test('keeps the data that it replaced until the next restore', async () => {
+    await fill({ memos: [aMemo('mine', { photoUris: ['a.jpg'] })], photos: { 'a.jpg': 'AAEC' } });
+    const first = datasetId();
+    const kept = () =>
+      [...phone.values.keys(), ...takeImage().files.keys()].filter((key) => key.includes(first));
+    const before = kept();
+    await restore(SAMPLE);
+    expect(kept()).toEqual(before);
+    await restore(SAMPLE);
+    expect(kept()).toEqual([]);
+  });
+
+  test('at 08:00 of a 09:00 plan, 30 minutes before, schedules 08:30 in place of the old set', async () => {
+    const stop = watchNotices();
+    const ringing = async () => {
+      await jest.advanceTimersByTimeAsync(1_000);
+      return scheduled().map(({ planId, fireAt }) => [planId, new Date(fireAt).toTimeString().slice(0, 5)]);
+    };
+    expect(await ringing()).toEqual([['mine', '12:00']]);
+    const plans = [aPlan({ id: 'theirs', date: '2027-01-13', startTime: '09:00', reminders: [30] })];
+    await restore({ ...JSON.parse(await exportText()), plans });
+    expect(await ringing()).toEqual([['theirs', '08:30']]);
+    stop();
+  });
+});
+
+describe('with a lock set', () => {
+  const pick = jest.fn(async () => null);
+
+  test.each([
+    ['an export', exportBackup, () => shareAsync.mock.calls.length],
+    ['a restore', () => restoreBackup(pick), () => pick.mock.calls.length],
+    ['an undo', undoRestore, () => user.asked.length - 1],
+  ])('%s begins only once it is passed', async (_title, job, timesBegun) => {
+    await restore(SAMPLE);
+    updateDevice('lock', LOCK);
+    for (const passed of [false, true]) {
+      const running = job();
+      await settle();
+      expect(timesBegun()).toBe(0);
+      useLockStore.getState().request.answer(passed);
+      await running;
+    }
+    expect(timesBegun()).toBe(1);
+  });
+});
+
+describe('the version 1 sample', () => {
+  async function expectSample() {
+    const { exportedAt, ...expected } = SAMPLE;
+    const found = JSON.parse(await exportText());
+    for (const list of Object.values(found).filter(Array.isArray))
+      list.sort((a, b) => (a.id < b.id ? -1 : 1));
+    expect(found).toMatchObject(expected);
+  }
+
+  test('of a backup imports', async () => {
+    expect(await restore(SAMPLE)).toEqual({ kind: 'restored' });
+    await expectSample();
+  });
+
+  test('of storage opens', async () => {
+    const { values, photos } = require('@/samples/storage-v1.json');
+    const files = Object.entries(photos).map(([path, base64]) => [
+      `file:///document/${path}`,
+      Buffer.from(base64, 'base64'),
+    ]);
+    await openOn({ ...takeImage(), values: new Map(Object.entries(values)), files: new Map(files) });
+    expect(useDataStore.getState()).toMatchObject({ setAside: 0, canUndoRestore: true });
+    expect(getTimer()).toMatchObject({ planId: 'plan-walk', phase: 'work' });
+    expect(getDevice()).toMatchObject({ lock: { lockType: 'pin' }, entitlement: { active: true } });
+    await expectSample();
+  });
+});
