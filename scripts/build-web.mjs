@@ -17,7 +17,18 @@ await generateSW({
   globPatterns: ['**/*'],
   // Sounds are kept when first played, so that a first visit does not download them all.
   globIgnores: ['**/*.m4a', 'metadata.json'],
-  runtimeCaching: [{ urlPattern: /\.m4a$/, handler: 'CacheFirst', options: { cacheName: 'sounds' } }],
+  runtimeCaching: [
+    {
+      urlPattern: /\.m4a$/,
+      handler: 'CacheFirst',
+      options: {
+        cacheName: 'sounds',
+        rangeRequests: true,
+        // An audio element asks for ranges, and only a whole file can be kept.
+        plugins: [{ requestWillFetch: async ({ request }) => new Request(request.url) }],
+      },
+    },
+  ],
   maximumFileSizeToCacheInBytes: 20_000_000,
   navigateFallback: '/index.html',
   swDest: `${folder}/sw.js`,
