@@ -4,7 +4,7 @@ import { launchOptions } from './scripts/browser.mjs';
 
 const port = Number(process.env.E2E_PORT ?? 4173);
 const cloudPort = port + 1000;
-const CLOUD = '**/cloud.spec.ts';
+const CLOUD = /@cloud/;
 
 const serve = (folder, at) => ({ command: `node scripts/serve.mjs ${folder} ${at}`, port: at });
 
@@ -18,9 +18,9 @@ export default defineConfig({
   reporter: 'line',
   webServer: [serve('dist', port), serve('dist-cloud', cloudPort)],
   projects: [
-    { name: 'app', testIgnore: CLOUD },
-    // The same app, built with a server's address.
-    { name: 'cloud', testMatch: CLOUD, use: { baseURL: `http://127.0.0.1:${cloudPort}` } },
+    { name: 'app', grepInvert: CLOUD },
+    // The same app, built with a server's address. That port is fixed, so its tests take turns.
+    { name: 'cloud', grep: CLOUD, workers: 1, use: { baseURL: `http://127.0.0.1:${cloudPort}` } },
   ],
   use: {
     baseURL: `http://127.0.0.1:${port}`,

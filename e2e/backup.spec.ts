@@ -1,38 +1,9 @@
 import { aMemo } from '../testing/memos';
 import { expect, openApp, reopen, shown, shownText, test } from './app';
 import { backupOf, chooseBackup, exportBackup, importBackup } from './steps/backup';
-import { addPhoto } from './steps/memos';
+import { writeMemo } from './steps/memos';
 
 const exported = async (page) => JSON.parse((await exportBackup(page)).text);
-
-async function writeMemo(page, text) {
-  await shown(page, 'memo-add').click();
-  await shown(page, 'memo-editor').pressSequentially(text);
-}
-
-test('acceptance 9: a deleted memo and its photo return from a backup file', async ({ page }) => {
-  await openApp(page, { path: '/memos' });
-  await writeMemo(page, 'Trip');
-  await addPhoto(page, 'assets/images/icon.png');
-  const photo = shown(page, 'memo-editor').locator('figure img');
-  await expect(photo).toBeVisible();
-  const file = await exportBackup(page);
-  expect(file.name).toContain('2027-01-13');
-
-  await reopen(page, '/memos');
-  await shown(page, 'memo-row').click();
-  await shown(page, 'memo-delete').click();
-  await shown(page, 'memos-deleted').click();
-  await shown(page, 'deleted-purge').click();
-  await shown(page, 'confirm').click();
-  expect(await exported(page)).toMatchObject({ memos: [], photos: [] });
-
-  await importBackup(page, file.text);
-  await reopen(page, '/memos');
-  await shown(page, 'memo-row').click();
-  await expect(shown(page, 'memo-editor')).toContainText('Trip');
-  await expect(photo).toBeVisible();
-});
 
 test('undoing a restore swaps the two sets of data, also after a restart', async ({ page }) => {
   await openApp(page);

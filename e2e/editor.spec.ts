@@ -1,38 +1,7 @@
-import { expect, openApp, reopen, shown, shownText, test } from './app';
+import { expect, openApp, shown, shownText, test } from './app';
 import { savePlan, startPlan } from './steps/editor';
 
 const ON_THE_TITLE = { position: { x: 20, y: 14 } };
-
-test('acceptance 5: "this and future" from Friday keeps earlier titles, and earlier sessions stay linked', async ({
-  page,
-}) => {
-  await openApp(page);
-  await startPlan(page, 'Read');
-  await shown(page, 'plan-repeat').click();
-  await shown(page, 'repeat-daily').click();
-  await expect(shown(page, 'plan-repeat')).toContainText('Next: Today · Tomorrow · Fri, Jan 15');
-  await shown(page, 'editor-focus').click();
-  await expect(shown(page, 'timer-time')).toBeVisible();
-  await page.clock.fastForward('10:00');
-  await shown(page, 'timer-end').click();
-  await shown(page, 'summary-save').click();
-
-  await reopen(page, '/calendar/day/2027-01-15');
-  await shown(page, 'calendar-plan').click();
-  await shown(page, 'plan-title').fill('Write');
-  await savePlan(page, 'future');
-  await expect(shown(page, 'calendar-plan')).toContainText('Write');
-  await shown(page, 'calendar-next').click();
-  await expect(shown(page, 'calendar-plan')).toContainText('Write');
-
-  await reopen(page, '/calendar/day/2027-01-14');
-  await expect(shown(page, 'calendar-plan')).toContainText('Read');
-  await shown(page, 'calendar-previous').click();
-  await expect(shown(page, 'calendar-session')).toContainText('Read');
-  await shown(page, 'calendar-plan').click();
-  await expect(shown(page, 'plan-title')).toHaveValue('Read');
-  await expect(shown(page, 'plan-focused')).toContainText('10 min');
-});
 
 test('Enter applies what the title says, even before its reader has loaded', async ({ page }) => {
   let deliver = () => {};

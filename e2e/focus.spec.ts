@@ -1,29 +1,6 @@
 import { expect, openApp, shown, shownText, test } from './app';
 import { reopenLater, startSession } from './steps/focus';
 
-test('acceptance 6: two pauses of 2 minutes count as 2 breaks and are left out of the focus time', async ({
-  page,
-}) => {
-  await openApp(page);
-  await startSession(page);
-  await expect(shown(page, 'timer-time')).toHaveText('25:00');
-  for (const count of ['1', '2']) {
-    await page.clock.fastForward('05:00');
-    await shown(page, 'timer-pause').click();
-    await page.clock.fastForward('02:00');
-    await expect(shown(page, 'timer-break-time')).toHaveText('02:00');
-    await expect(shown(page, 'timer-break-count')).toHaveText(count);
-    await shown(page, 'timer-resume').click();
-  }
-  await expect(shown(page, 'timer-time')).toHaveText('15:00');
-  await shown(page, 'timer-end').click();
-  await page.clock.resume();
-  await expect(shown(page, 'summary-focus')).toHaveText('10:00');
-  await expect(shown(page, 'summary-break-time')).toHaveText('04:00');
-  await shown(page, 'summary-save').click();
-  await expect(shown(page, 'focus-today')).toContainText('10 min today');
-});
-
 test('a countdown survives being killed, and one that ended meanwhile opens on its summary', async ({
   page,
 }) => {

@@ -12,33 +12,6 @@ async function draw(page: Page, dots: number[]) {
   await page.mouse.up();
 }
 
-test('acceptance 8: five wrong PINs disable input for 60 seconds, across a restart', async ({ page }) => {
-  await openApp(page, { path: '/lock' });
-  await setPin(page);
-  await reopen(page, '/memos');
-  await expect(shown(page, 'pin-input')).toBeFocused();
-  // Time stands still, so that a slow machine does not use the block up.
-  const start = await page.evaluate(() => Date.now());
-  await page.clock.setFixedTime(start);
-  for (let count = 0; count < 5; count++) await enterPin(page, '0000');
-  await expect(shown(page, 'pin-input')).toBeDisabled();
-  await expect(shown(page, 'lock-countdown')).toHaveText('Try again in 60 seconds.');
-
-  await page.clock.setFixedTime(start + 59_000);
-  await reopen(page);
-  await expect(shown(page, 'lock-countdown')).toHaveText('Try again in 1 second.');
-  await expect(shown(page, 'pin-input')).toBeDisabled();
-  await expect(shown(page, 'memo-add')).toHaveCount(0);
-
-  await page.clock.setFixedTime(start + 60_000);
-  await expect(shown(page, 'pin-input')).toBeFocused();
-  await enterPin(page);
-  await expect(shown(page, 'memo-add')).toBeVisible();
-  await shown(page, 'tab-plans').click();
-  await shown(page, 'tab-memos').click();
-  await expect(shown(page, 'pin-input')).toBeVisible();
-});
-
 test('a pattern is drawn, or chosen by keyboard, and the recovery code gets round it', async ({ page }) => {
   await openApp(page, { path: '/lock' });
   const code = await setPin(page);

@@ -1,5 +1,12 @@
 import type { FileChooser, Page } from '@playwright/test';
 
+import { shown } from '../app';
+
+export async function writeMemo(page: Page, text: string) {
+  await shown(page, 'memo-add').click();
+  await shown(page, 'memo-editor').pressSequentially(text);
+}
+
 /** Presses a button of the editor's toolbar. */
 export const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
