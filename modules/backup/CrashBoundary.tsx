@@ -1,4 +1,4 @@
-import { Component, type ReactElement, type ReactNode } from 'react';
+import { Component, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -10,10 +10,13 @@ type Props = {
   children: ReactNode;
   /** For a part that the screen around it can do without: after a crash it draws nothing. */
   quiet?: boolean;
+  /** For a boundary around the navigators: what exports in place of the Backup screen, which is gone with them. */
+  rescue?: ReactNode;
 };
 
-function Crashed({ onRetry }: { onRetry: () => void }): ReactElement {
+function Crashed({ rescue, onRetry }: { rescue: ReactNode; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
+  const [rescuing, setRescuing] = useState(false);
   return (
     <Trouble
       testID="crashed"
@@ -22,15 +25,18 @@ function Crashed({ onRetry }: { onRetry: () => void }): ReactElement {
       line={t('storage.crashLine')}
     >
       <Button label={t('common.retry')} icon="refresh-cw" testID="crash-retry" onPress={onRetry} />
-      {/* The Backup screen has a boundary of its own, and keeps the export out of the start-up bundle. */}
-      <Button
-        kind="secondary"
-        label={t('backup.export')}
-        icon="upload"
-        testID="crash-export"
-        onPress={() => navigate('Backup')}
-      />
-      <Button kind="plain" label={t('common.back')} onPress={goBack} />
+      {rescuing ? (
+        <CrashBoundary quiet>{rescue}</CrashBoundary>
+      ) : (
+        <Button
+          kind="secondary"
+          label={t('backup.export')}
+          icon="upload"
+          testID="crash-export"
+          onPress={() => (rescue ? setRescuing(true) : navigate('Backup'))}
+        />
+      )}
+      {!rescue && <Button kind="plain" label={t('common.back')} onPress={goBack} />}
     </Trouble>
   );
 }
@@ -44,7 +50,8 @@ export class CrashBoundary extends Component<Props, { crashed: boolean }> {
   }
 
   render(): ReactNode {
-    if (!this.state.crashed) return this.props.children;
-    return this.props.quiet ? null : <Crashed onRetry={() => this.setState({ crashed: false })} />;
+    const { children, quiet, rescue } = this.props;
+    if (!this.state.crashed) return children;
+    return quiet ? null : <Crashed rescue={rescue} onRetry={() => this.setState({ crashed: false })} />;
   }
 }
