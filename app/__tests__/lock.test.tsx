@@ -1,88 +1,29 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { authenticateAsync, isEnrolledAsync } from 'expo-local-authentication';
 import * as capture from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 import { HOUR, MINUTE } from '@/domain/dates';
-import { goBack, navigate, navigationRef, openTab } from '@/hooks/navigation';
-import { duringSystemSheet } from '@/services/systemSheet';
-import { flushData, getDevice } from '@/stores/data';
+import { goBack, navigate, navigationRef } from '@/hooks/navigation';
+import { getDevice } from '@/stores/data';
 import { askForLock } from '@/stores/lock';
 import { savePattern, switchLockTo } from '@/stores/lockSecrets';
 import { getSettings, updateSettings } from '@/stores/settings';
-import { killApp, launchApp, NOW, seed, setAppState, tap, typeInto, wait } from '@/testing/app';
-import { enterPin, PIN, RECOVERY_CODE, seedLock } from '@/testing/lock';
-
-const aMemo = (id: string, deletedAt: string | null) => ({
-  id,
-  documentId: id,
-  title: `Secret ${id}`,
-  excerpt: '',
-  categoryId: 'category',
-  photoUris: [],
-  paperId: 'plain',
-  softness: 0,
-  createdAt: '2027-01-12T12:00:00.000Z',
-  updatedAt: '2027-01-12T12:00:00.000Z',
-  deletedAt,
-});
-const DOCUMENT = JSON.stringify({
-  type: 'doc',
-  content: [{ type: 'paragraph', content: [{ type: 'text', text: 'Secret' }] }],
-});
-
-const seedMemos = () =>
-  seed(
-    {
-      put: {
-        memos: [aMemo('kept', null), aMemo('deleted', '2027-01-12T13:00:00.000Z')],
-        categories: [{ id: 'category', name: 'Secret category' }],
-      },
-    },
-    { kept: DOCUMENT, deleted: DOCUMENT },
-  );
-
-async function launchLocked(path = '/memos', prepare = () => {}) {
-  await seedMemos();
-  await seedLock();
-  prepare();
-  await flushData();
-  await launchApp(path);
-}
-
-async function restart(path = '/memos', shift = 0) {
-  const reopenAt = Date.now() + shift;
-  killApp();
-  jest.setSystemTime(reopenAt);
-  await launchApp(path);
-}
-
-/** Covered screens count too: locked memos must not be drawn at all. */
-const memosDrawn = () => screen.queryAllByText(/Secret/, { includeHiddenElements: true }).length > 0;
-
-async function run(action: () => unknown) {
-  act(() => void action());
-  await wait();
-}
-
-async function draw(dots: number[]) {
-  const touch = (dot: number) => {
-    const [x, y] = [(dot % 3) * 82 + 41, Math.floor(dot / 3) * 82 + 41];
-    return { nativeEvent: { locationX: x, locationY: y, pageX: x + 70, pageY: y + 200 } };
-  };
-  const pad = () => screen.getByTestId('pattern-pad');
-  fireEvent(pad(), 'responderGrant', touch(dots[0]));
-  for (const dot of dots) fireEvent(pad(), 'responderMove', touch(dot));
-  fireEvent(pad(), 'responderRelease');
-  await wait();
-}
-
-async function choosePin(pin: string) {
-  await enterPin(pin);
-  await enterPin(pin);
-  await tap('confirm');
-}
+import { launchApp, NOW, setAppState, tap, typeInto, wait } from '@/testing/app';
+import {
+  choosePin,
+  draw,
+  enterPin,
+  launchLocked,
+  memosDrawn,
+  PIN,
+  RECOVERY_CODE,
+  restart,
+  run,
+  seedLock,
+  seedSecrets,
+} from '@/testing/lock';
 
 const passNextPrompt = () => jest.mocked(authenticateAsync).mockResolvedValueOnce({ success: true });
 
@@ -92,7 +33,7 @@ beforeEach(() => {
 });
 
 test('set-up takes a PIN twice, shows a recovery code, and stores neither as typed', async () => {
-  await seedMemos();
+  await seedSecrets();
   await launchApp('/lock');
   expect(await askForLock()).toBe(true);
   expect(screen.getByText(/does not encrypt/)).toBeOnTheScreen();
@@ -118,16 +59,6 @@ test('set-up takes a PIN twice, shows a recovery code, and stores neither as typ
   expect(memosDrawn()).toBe(true);
 });
 
-test.each(['/memo/kept', '/categories', '/deleted'])('a cold start at %s draws no memo', async (path) => {
-  await launchLocked(path);
-  expect(memosDrawn()).toBe(false);
-  expect(screen.queryByTestId('memo-editor')).toBeNull();
-  if (path === '/deleted') await tap('lock-unlock');
-  await enterPin();
-  expect(screen.queryByTestId('pin-input')).toBeNull();
-  expect(path === '/memo/kept' ? screen.queryByTestId('memo-editor') : memosDrawn()).toBeTruthy();
-});
-
 test('tries and the block outlast a restart, and a clock set back does not stretch the block', async () => {
   await launchLocked();
   for (const pin of ['0000', '12', '0000', '0000']) await enterPin(pin);
@@ -147,22 +78,6 @@ test('tries and the block outlast a restart, and a clock set back does not stret
   expect(memosDrawn()).toBe(true);
 });
 
-test('leaving the memo screens locks again; moving among them or to the Paywall does not', async () => {
-  await launchLocked();
-  await enterPin();
-  for (const name of ['Categories', 'RecentlyDeleted', 'MemoEditor', 'Paywall'] as const) {
-    await run(() => navigate(name));
-  }
-  await run(() => openTab('Memos'));
-  expect(memosDrawn()).toBe(true);
-
-  await tap('tab-plans');
-  expect(memosDrawn()).toBe(false);
-  expect(screen.queryByTestId('pin-input', { includeHiddenElements: true })).toBeNull();
-  await tap('tab-memos');
-  expect(screen.getByTestId('pin-input')).toBeOnTheScreen();
-});
-
 test('leaving the app locks again, and the app switcher shows nothing', async () => {
   const [hide, show] =
     Platform.OS === 'ios'
@@ -178,6 +93,7 @@ test('leaving the app locks again, and the app switcher shows nothing', async ()
   expect(memosDrawn()).toBe(true);
 
   await setAppState('background');
+  expect(screen.getByTestId('privacy-cover')).toBeOnTheScreen();
   expect(show).not.toHaveBeenCalled();
   await setAppState('active');
   expect(memosDrawn()).toBe(false);
@@ -185,22 +101,8 @@ test('leaving the app locks again, and the app switcher shows nothing', async ()
   expect(show).toHaveBeenCalledTimes(1);
 });
 
-test("the app's own picker does not lock, unless the phone is left there", async () => {
-  const pickFor = (ms: number) =>
-    duringSystemSheet(async () => {
-      await setAppState('background');
-      jest.setSystemTime(Date.now() + ms);
-    }).then(() => setAppState('active'));
-  await launchLocked();
-  await enterPin();
-  await pickFor(MINUTE);
-  expect(memosDrawn()).toBe(true);
-  await pickFor(HOUR);
-  expect(memosDrawn()).toBe(false);
-});
-
 test('a pattern has a PIN behind it, which stands in while premium has lapsed', async () => {
-  await seedMemos();
+  await seedSecrets();
   await launchApp('/lock');
   await tap('lock-choose-gesture');
   await choosePin(PIN);
@@ -348,7 +250,7 @@ test('every change asks for the lock first', async () => {
 });
 
 test('askForLock waits for the overlay, gives way to a newer question, and leaves memos locked', async () => {
-  await seedMemos();
+  await seedSecrets();
   await seedLock();
   const [older, newer] = [askForLock(), askForLock()];
   await launchApp();
@@ -362,7 +264,7 @@ test.each([
   ['restored onto a device with no lock', () => AsyncStorage.removeItem('device/lock')],
   ['whose lock is damaged', () => AsyncStorage.setItem('device/lock', '{"lockType":"pi')],
 ])('locked memos %s ask for a new PIN', async (_, loseLock) => {
-  await seedMemos();
+  await seedSecrets();
   await seedLock();
   await loseLock();
   await launchApp('/memos');

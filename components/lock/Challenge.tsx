@@ -35,6 +35,9 @@ export function Challenge({ title, onPass }: { title: string; onPass: () => void
     if (passed) pass();
     else setRefusedAt(way);
   };
+  const toPin = (
+    <Button kind="plain" small label={t('lock.usePin')} testID="lock-use-pin" onPress={() => setWay('pin')} />
+  );
 
   if (way === 'newPin') return <PinSetup onDone={onPass} />;
   if (way === 'forgot') {
@@ -50,13 +53,7 @@ export function Challenge({ title, onPass }: { title: string; onPass: () => void
         {lock.acceptsPasscode && hasPasscode && !blocked && (
           <DeviceCheckButton check="passcode" onPass={pass} />
         )}
-        <Button
-          kind="plain"
-          small
-          label={t('lock.usePin')}
-          testID="lock-use-pin"
-          onPress={() => setWay('pin')}
-        />
+        {toPin}
       </LockPanel>
     );
   }
@@ -81,13 +78,7 @@ export function Challenge({ title, onPass }: { title: string; onPass: () => void
           />
         </>
       ) : (
-        <Button
-          kind="plain"
-          small
-          label={t('lock.usePin')}
-          testID="lock-use-pin"
-          onPress={() => setWay('pin')}
-        />
+        toPin
       )}
     </LockPanel>
   );

@@ -2,11 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { HOUR, MINUTE } from '@/domain/dates';
 import { headOf } from '@/domain/memos/document';
+import { navigate, openTab } from '@/hooks/navigation';
 import { savePhoto } from '@/services/photoFiles';
+import { duringSystemSheet } from '@/services/systemSheet';
 import { getData, getStorage, readDocument } from '@/stores/data';
 import { killApp, launchApp, seed, setAppState, tap, tapText, typeInto, wait } from '@/testing/app';
-import { enterPin, seedLock } from '@/testing/lock';
+import { enterPin, launchLocked, memosDrawn, restart, run, seedLock } from '@/testing/lock';
 import { aMemo } from '@/testing/memos';
 
 const { disk } = jest.requireMock('expo-file-system');
@@ -31,11 +34,6 @@ async function saveName(name) {
   await tap('confirm');
 }
 
-async function restart() {
-  killApp();
-  await launchApp('/memos');
-}
-
 test('words are saved on going to the background or back, and search finds them', async () => {
   await startMemo();
   await typeInto('memo-editor', 'abc');
@@ -55,8 +53,8 @@ test('words are saved on going to the background or back, and search finds them'
 
 test('photos are scaled and kept by name, until 30 days after their memo is deleted', async () => {
   await startMemo();
-  disk.files.set('file:///cache/picked', Buffer.from('4000x3000'));
-  const assets = Array(10).fill({ uri: 'file:///cache/picked' });
+  const assets = Array.from({ length: 10 }, (_, index) => ({ uri: `file:///cache/picked${index}` }));
+  for (const { uri } of assets) disk.files.set(uri, Buffer.from('4000x3000'));
   jest.requireMock('expo-image-picker').launchImageLibraryAsync.mockResolvedValueOnce({ assets });
   await tap('memo-add-photo');
   await tap('memo-delete');
@@ -149,6 +147,46 @@ test('a denied photo permission explains itself and offers the settings', async 
   expect(screen.getByText('Allow access to photos')).toBeTruthy();
   await tapText('Open settings');
   expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test.each(['/memo/kept', '/categories', '/deleted'])('a cold start at %s draws no memo', async (path) => {
+  await launchLocked(path);
+  expect(memosDrawn()).toBe(false);
+  expect(screen.queryByTestId('memo-editor')).toBeNull();
+  if (path === '/deleted') await tap('lock-unlock');
+  await enterPin();
+  expect(screen.queryByTestId('pin-input')).toBeNull();
+  expect(path === '/memo/kept' ? screen.queryByTestId('memo-editor') : memosDrawn()).toBeTruthy();
+});
+
+test('leaving the memo screens locks again; moving among them or to the Paywall does not', async () => {
+  await launchLocked();
+  await enterPin();
+  for (const name of ['Categories', 'RecentlyDeleted', 'MemoEditor', 'Paywall'] as const) {
+    await run(() => navigate(name));
+  }
+  await run(() => openTab('Memos'));
+  expect(memosDrawn()).toBe(true);
+
+  await tap('tab-plans');
+  expect(memosDrawn()).toBe(false);
+  expect(screen.queryByTestId('pin-input', { includeHiddenElements: true })).toBeNull();
+  await tap('tab-memos');
+  expect(screen.getByTestId('pin-input')).toBeOnTheScreen();
+});
+
+test("the app's own picker does not lock, unless the phone is left there", async () => {
+  const pickFor = (ms: number) =>
+    duringSystemSheet(async () => {
+      await setAppState('background');
+      jest.setSystemTime(Date.now() + ms);
+    }).then(() => setAppState('active'));
+  await launchLocked();
+  await enterPin();
+  await pickFor(MINUTE);
+  expect(memosDrawn()).toBe(true);
+  await pickFor(HOUR);
+  expect(memosDrawn()).toBe(false);
 });
 
 test('a relock in mid-edit hides the words and loses none', async () => {
