@@ -10,7 +10,7 @@ import { getDevice, useDataStore } from './data';
 type LockState = {
   /** Never stored, so every launch begins locked. */
   unlocked: boolean;
-  /** The open question of `askForLock`. It waits here until the overlay is there to show it. */
+  /** The open question of `askForLock`. It waits here until a `LockQuestion` is there to show it. */
   request: { answer(passed: boolean): void } | null;
 };
 

@@ -1,12 +1,12 @@
-import { type ReactElement, useEffect, useSyncExternalStore } from 'react';
-import { View } from 'react-native';
+import { Fragment, type ReactElement, useEffect, useSyncExternalStore } from 'react';
+import { Platform, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { Icon } from '@/components/ui/Icon';
 import { navigationRef } from '@/hooks/navigation';
 import { themedStyles } from '@/hooks/useTheme';
 import { hideFromAppSwitcher } from '@/services/appSwitcher';
 import { isForeground, onBackground, onForeground } from '@/services/appState';
-import { useLockStore } from '@/stores/lock';
 
 import { isOnMemoScreen } from './watchLeaving';
 
@@ -20,6 +20,9 @@ const useStyles = themedStyles((theme) => ({
   },
 }));
 
+/** iOS draws sheets and dialogs above the app's own view, which is all that the system's blur covers. */
+const Topmost = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
+
 const watchScreen = (notify: () => void): (() => void) => navigationRef.addListener('state', notify);
 
 function watchAppState(notify: () => void): () => void {
@@ -32,17 +35,18 @@ export function PrivacyCover(): ReactElement | null {
   const styles = useStyles();
   const onMemoScreen = useSyncExternalStore(watchScreen, isOnMemoScreen);
   const foreground = useSyncExternalStore(watchAppState, isForeground);
-  const unlocked = useLockStore((state) => state.unlocked);
-  // Not tied to `unlocked`: the app locks as it leaves, just when the system takes its picture.
+  // Not tied to being unlocked: the app locks as it leaves, just when the system takes its picture.
   useEffect(() => {
     if (!onMemoScreen) return undefined;
     hideFromAppSwitcher(true);
     return () => hideFromAppSwitcher(false);
   }, [onMemoScreen]);
-  if (foreground || !unlocked) return null;
+  if (foreground || !onMemoScreen) return null;
   return (
-    <View testID="privacy-cover" style={styles.cover}>
-      <Icon name="lock" size={40} ink="accent" />
-    </View>
+    <Topmost>
+      <View testID="privacy-cover" style={styles.cover}>
+        <Icon name="lock" size={40} ink="accent" />
+      </View>
+    </Topmost>
   );
 }
