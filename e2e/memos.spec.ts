@@ -25,8 +25,12 @@ test('an empty memo is not stored, and words typed just before a reload are', as
   await expect(shownText(page, 'No memos yet')).toBeVisible();
   await shown(page, 'memo-add').click();
   await shown(page, 'memo-editor').pressSequentially('abc');
+  await page.reload();
+  await expect(shown(page, 'memo-editor')).toHaveText('abc');
+  await shown(page, 'memo-editor').press('End');
+  await page.keyboard.type('d');
   await page.goto('/memos');
-  await expect(shown(page, 'memo-row')).toContainText('abc');
+  await expect(shown(page, 'memo-row')).toContainText('abcd');
 });
 
 test('pastes keep their characters and formats, load nothing, and respect the size limit', async ({

@@ -7,12 +7,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { navigate } from '@/hooks/navigation';
 import { MemoBrowser } from '@/modules/memos/browse/MemoBrowser';
-import { useMemoUpkeep } from '@/modules/memos/useMemoUpkeep';
 import { UpgradeCard } from '@/modules/premium/UpgradeCard';
 
 export function MemosScreen(): ReactElement {
   const { t } = useTranslation();
-  useMemoUpkeep();
   return (
     <Screen>
       <Header kicker={t('memos.kicker')} title={t('tabs.Memos')}>

@@ -10,7 +10,6 @@ import { deletedMemos } from '@/domain/memos/deleted';
 import { useData, useHistoryLoaded } from '@/hooks/useData';
 
 import { purgeMemos, restoreMemo } from './removal';
-import { useMemoUpkeep } from './useMemoUpkeep';
 
 const PAGE = 20;
 
@@ -38,7 +37,7 @@ function Rows(): ReactElement {
         />
       ))}
       {memos.length > shown && (
-        <Button kind="plain" label={t('memos.showMore')} onPress={() => setShown(shown + PAGE)} />
+        <Button kind="plain" label={t('recentlyDeleted.showMore')} onPress={() => setShown(shown + PAGE)} />
       )}
     </>
   );
@@ -46,7 +45,6 @@ function Rows(): ReactElement {
 
 export function DeletedMemos(): ReactElement {
   const { t } = useTranslation();
-  useMemoUpkeep();
   return (
     <Stack>
       <Text preset="subheading" role="heading" aria-level={2}>

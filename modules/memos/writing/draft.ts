@@ -70,8 +70,10 @@ export class Draft {
   edit(json: string): void {
     this.json = json;
     this.edited = true;
+    // A new memo's first key is stored at once, which gives it the address that a reload opens.
+    const stored = getData().memos.get(this.id) !== undefined;
     // The last key can cross the web view's bridge after the user has left.
-    if (this.attended && isForeground()) this.saveSoon();
+    if (stored && this.attended && isForeground()) this.saveSoon();
     else this.save();
   }
 
