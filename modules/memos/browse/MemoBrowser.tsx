@@ -53,7 +53,7 @@ export function MemoBrowser({ children }: { children: ReactNode }): ReactElement
           ...group,
           key: span + day,
           under: span,
-          title: span === 'day' ? format.relativeDay(day, today) : format.date(day, 'month'),
+          title: () => (span === 'day' ? format.relativeDay(day, today) : format.date(day, 'month')),
         }))
       : groupByCategory(found, categories)
           .filter(({ category }) => filter === undefined || filter === (category?.id ?? null))
@@ -61,7 +61,7 @@ export function MemoBrowser({ children }: { children: ReactNode }): ReactElement
             ...group,
             key: category?.id ?? '',
             under: 'category',
-            title: category?.name ?? t('memoCategories.none'),
+            title: () => category?.name ?? t('memoCategories.none'),
           }));
 
   const add = (): void => navigate('MemoEditor', filter ? { categoryId: filter } : undefined);

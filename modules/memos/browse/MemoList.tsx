@@ -8,11 +8,13 @@ import type { MemoHead } from '@/domain/entities/memos';
 
 import { MemoCard } from './MemoCard';
 
-type CardProps = ComponentProps<typeof MemoCard>;
+type Under = ComponentProps<typeof MemoCard>['under'];
 
-export type Section = { key: string; title: string; under: CardProps['under']; memos: readonly MemoHead[] };
+/** A title is worked out only once it is scrolled to: ten years have 120 months to name. */
+export type Section = { key: string; title: () => string; under: Under; memos: readonly MemoHead[] };
 
-type Item = { key: string; title: string } | { key: string; card: CardProps };
+/** With no memo it is the section's heading. */
+type Item = { section: Section; memo?: MemoHead };
 
 type Props = Pick<
   FlatListProps<Item>,
@@ -23,20 +25,17 @@ type Props = Pick<
 
 const styles = StyleSheet.create({ list: { gap: SPACE.sm }, heading: { marginTop: SPACE.md } });
 
-const itemsOf = ({ key, title, under, memos }: Section): Item[] =>
-  memos.length === 0
-    ? []
-    : [
-        { key: `heading/${key}`, title },
-        ...memos.map((memo) => ({ key: `memo/${memo.id}`, card: { memo, under } })),
-      ];
+const itemsOf = (section: Section): Item[] =>
+  section.memos.length === 0 ? [] : [{ section }, ...section.memos.map((memo) => ({ section, memo }))];
 
-const renderItem = ({ item }: { item: Item }): ReactElement =>
-  'card' in item ? (
-    <MemoCard {...item.card} />
+const keyOf = ({ section, memo }: Item): string => (memo ? `memo/${memo.id}` : `heading/${section.key}`);
+
+const renderItem = ({ item: { section, memo } }: { item: Item }): ReactElement =>
+  memo ? (
+    <MemoCard memo={memo} under={section.under} />
   ) : (
     <Text preset="kicker" ink="muted" role="heading" aria-level={2} style={styles.heading}>
-      {item.title}
+      {section.title()}
     </Text>
   );
 
@@ -48,9 +47,11 @@ export function MemoList({ sections, ...props }: Props): ReactElement {
       {...props}
       contentContainerStyle={[body.contentContainerStyle, styles.list]}
       data={sections.flatMap(itemsOf)}
+      keyExtractor={keyOf}
       renderItem={renderItem}
-      initialNumToRender={8}
-      windowSize={5}
+      initialNumToRender={7}
+      maxToRenderPerBatch={5}
+      windowSize={3}
     />
   );
 }
