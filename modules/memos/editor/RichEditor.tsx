@@ -1,12 +1,22 @@
 'use dom';
 
 import type { Editor } from '@tiptap/core';
+import { IS_DOM } from 'expo/dom';
 import { type CSSProperties, type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { createEditor } from './createEditor';
-import { styleSheet } from './styles';
+import { rehearse } from './rehearse';
+import { installStyles } from './styles';
 import { Toolbar } from './Toolbar';
 import type { EditorProps } from './types';
+
+installStyles();
+if (IS_DOM) {
+  // iOS scrolls the whole page to lift the caret above the keyboard, though the app has already shrunk it to fit.
+  addEventListener('scroll', () => scrollTo(0, 0));
+} else {
+  setTimeout(() => document.querySelector('.memo') ?? rehearse());
+}
 
 /** The text and its toolbar. On a phone it runs in a web view, on a clear ground above the paper. */
 export default function RichEditor(props: EditorProps): ReactElement {
@@ -44,8 +54,7 @@ export default function RichEditor(props: EditorProps): ReactElement {
 
   const variables = { '--scale': textScale, '--ruling': ruling ?? 'transparent' } as CSSProperties;
   return (
-    <div className="memo" lang={language} style={variables}>
-      <style>{styleSheet(scheme)}</style>
+    <div className="memo" data-scheme={scheme} lang={language} style={variables}>
       <div ref={page} className={ruling ? 'memo-page memo-ruled' : 'memo-page'} />
       {editor && <Toolbar editor={editor} labels={labels} pickPhotos={pickPhotos} />}
     </div>

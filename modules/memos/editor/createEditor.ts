@@ -1,6 +1,7 @@
 import { Editor, type Extensions, getSchema, type JSONContent } from '@tiptap/core';
 import { TaskItem, TaskList } from '@tiptap/extension-list';
 import { Placeholder } from '@tiptap/extensions';
+import type { Schema } from '@tiptap/pm/model';
 import { StarterKit } from '@tiptap/starter-kit';
 
 import { isBlank } from '@/domain/memos/document';
@@ -12,6 +13,8 @@ import { PASTING } from './paste';
 import type { EditorHost, Labels } from './types';
 
 const CARET_MARGIN = 40;
+
+let schema: Schema | undefined;
 
 const extensionsFor = (host: EditorHost, labels: Labels): Extensions => [
   StarterKit.configure({ heading: { levels: [1, 2, 3] }, code: false, codeBlock: false, link: false }),
@@ -46,7 +49,7 @@ export function createEditor(
   const stored = JSON.parse(json);
   const content = withLastLine(stored);
   try {
-    getSchema(extensions).nodeFromJSON(content).check();
+    (schema ??= getSchema(extensions)).nodeFromJSON(content).check();
   } catch {
     return null;
   }
@@ -70,6 +73,8 @@ export function createEditor(
     },
     onUpdate: ({ editor: { state } }) => void host.onChange(jsonOf(state.doc)),
   });
+  // iOS raises the keyboard only for a focus made while a script from the app is running, as the answer to `load`
+  // is. A timer or a frame before this would lose that.
   if (isBlank(stored)) editor.view.focus();
   return editor;
 }

@@ -1,4 +1,5 @@
 import type { ChainedCommands, Editor } from '@tiptap/core';
+import { redoDepth, undoDepth } from '@tiptap/pm/history';
 
 import type { Font, Hue } from '@/domain/memos/formats';
 
@@ -44,7 +45,7 @@ export function formatState({ editor }: { editor: Editor }): FormatState {
     colour: editor.getAttributes('colour').name ?? null,
     highlight: editor.getAttributes('highlight').name ?? null,
     item: itemAt(editor),
-    canUndo: editor.can().undo(),
-    canRedo: editor.can().redo(),
+    canUndo: undoDepth(editor.state) > 0,
+    canRedo: redoDepth(editor.state) > 0,
   };
 }

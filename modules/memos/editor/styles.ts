@@ -47,7 +47,9 @@ const PAGE = `
 .memo-ruled .tiptap { display: flex; flex-direction: column; }
 .memo-ruled .tiptap::after { content: ''; flex: 1; }
 .memo-ruled .tiptap p, .memo-ruled .tiptap::after {
-  background: linear-gradient(to top, var(--ruling) 1px, transparent 1px) 0 0 / 100% var(--line); }
+  background: linear-gradient(to top, var(--ruling) 1px, transparent 1px) 0 0 / 100% var(--line);
+  /* Android's text size stretches a line's height, but no other length. */
+  background-size: 100% 1lh; }
 `;
 
 const TOOLBAR = `
@@ -72,13 +74,23 @@ const TOOLBAR = `
 .memo-dividers [data-divider] { height: 24px; }
 `;
 
-export function styleSheet(scheme: Scheme): string {
+function colours(scheme: Scheme): string {
   const { ink, fill, surface, raised, border } = THEMES[scheme];
-  const theme = `.memo { --scheme: ${scheme}; --text: ${ink.text}; --muted: ${ink.muted}; --accent: ${ink.accent};
+  const memo = `.memo:where([data-scheme='${scheme}'])`;
+  const theme = `${memo} { --scheme: ${scheme}; --text: ${ink.text}; --muted: ${ink.muted}; --accent: ${ink.accent};
     --fill: ${fill.accent}; --wash: ${wash(fill.accent)}; --surface: ${surface}; --raised: ${raised}; --border: ${border}; }`;
   const hues = HUES.map(
-    (hue) => `.memo [data-colour='${hue}'] { color: ${TEXT_COLOURS[scheme][hue]}; }
-      .memo [data-highlight='${hue}'] { background: ${HIGHLIGHTS[scheme][hue]}; }`,
+    (hue) => `${memo} [data-colour='${hue}'] { color: ${TEXT_COLOURS[scheme][hue]}; }
+      ${memo} [data-highlight='${hue}'] { background: ${HIGHLIGHTS[scheme][hue]}; }`,
   );
-  return [FONT_STYLES, theme, PAGE, TOOLBAR, DIVIDER_STYLES, ...hues].join('\n');
+  return [theme, ...hues].join('\n');
+}
+
+/** The sheet stays in the page: each time that fonts are declared or removed, all of its text is laid out again. */
+export function installStyles(): void {
+  const sheet = document.createElement('style');
+  sheet.textContent = [FONT_STYLES, PAGE, TOOLBAR, DIVIDER_STYLES, colours('light'), colours('dark')].join(
+    '\n',
+  );
+  document.head.append(sheet);
 }

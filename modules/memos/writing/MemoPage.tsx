@@ -48,6 +48,7 @@ export function MemoPage({ draft, look, keyboardDismissals }: Props): ReactEleme
   const paper = paperFor(look.paperId, usePremium());
   const { Editor, failed } = useEditorCode();
   const [unsupported, setUnsupported] = useState<string | null>(null);
+  const [restarts, setRestarts] = useState(0);
   useEffect(loadEditorCode, []);
 
   if (unsupported) return <ReadOnlyMemo json={unsupported} />;
@@ -68,7 +69,9 @@ export function MemoPage({ draft, look, keyboardDismissals }: Props): ReactEleme
       <View style={StyleSheet.absoluteFill}>
         {Editor && (
           <Editor
-            dom={WEB_VIEW}
+            key={restarts}
+            // Android can end a web view's process, say behind the photo picker, and that view cannot be reloaded.
+            dom={{ ...WEB_VIEW, onRenderProcessGone: () => setRestarts(restarts + 1) }}
             labels={t('memoTools', { returnObjects: true })}
             scheme={scheme}
             language={i18n.language}
