@@ -9,28 +9,20 @@ import { Screen } from '@/components/ui/Screen';
 import { Switcher } from '@/components/ui/Switcher';
 import { LAYOUT, SPACE } from '@/constants/spacing';
 import { CALENDAR_VIEWS } from '@/domain/calendar/pages';
-import { day } from '@/domain/entities/fields';
-import { navigate, openTab, type ScreenProps } from '@/hooks/navigation';
+import { navigate, type ScreenProps } from '@/hooks/navigation';
 import { CalendarPage } from '@/modules/calendar/CalendarPage';
+import { GoContext, usePlace } from '@/modules/calendar/place';
 import { UpgradeCard } from '@/modules/premium/UpgradeCard';
 import { useToday } from '@/stores/clock';
-
-const shownDay = day.refine((date) => date >= '1000' && date < '9000');
 
 export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const view = CALENDAR_VIEWS.find((each) => each === route.params?.view) ?? 'month';
-  // With no date of its own the page follows today, past midnight too.
-  const date = shownDay.safeParse(route.params?.date).data;
+  const [{ view, date }, go] = usePlace(route.params);
   return (
     <Screen>
       <Header compact kicker={t('calendar.kicker')} title={t('tabs.Calendar')}>
-        <Pill
-          label={t('dates.today')}
-          testID="calendar-today"
-          onPress={() => openTab('Calendar', { view })}
-        />
+        <Pill label={t('dates.today')} testID="calendar-today" onPress={() => go({ date: undefined })} />
         <IconButton
           icon="gift"
           label={t('counters.title')}
@@ -46,10 +38,12 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>): ReactElement
             label: t(`calendar.views.${value}`),
             testID: `calendar-view-${value}`,
           }))}
-          onChange={(chosen) => openTab('Calendar', { view: chosen, date })}
+          onChange={(chosen) => go({ view: chosen })}
         />
       </View>
-      <CalendarPage view={view} date={date ?? today} monthFooter={<UpgradeCard />} />
+      <GoContext value={go}>
+        <CalendarPage view={view} date={date ?? today} monthFooter={<UpgradeCard />} />
+      </GoContext>
     </Screen>
   );
 }

@@ -1,13 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 
 import { type CalendarView, pageAround, turnPage } from '@/domain/calendar/pages';
 import type { Day } from '@/domain/dates';
-import { openTab } from '@/hooks/navigation';
 import { useToday } from '@/stores/clock';
 import { useWeekStart } from '@/stores/locale';
 
 import { HoursPage } from './HoursPage';
 import { MonthPage } from './MonthPage';
+import { GoContext } from './place';
 import { useCalendarDays } from './useCalendarDays';
 
 type Props = { view: CalendarView; date: Day; monthFooter: ReactNode };
@@ -16,8 +16,8 @@ export function CalendarPage({ view, date, monthFooter }: Props): ReactElement {
   const today = useToday();
   const { from, to } = pageAround(view, date, useWeekStart());
   const days = useCalendarDays(from, to);
-  const turn = (direction: 1 | -1): void =>
-    openTab('Calendar', { view, date: turnPage(view, date, direction, today) });
+  const go = useContext(GoContext);
+  const turn = (direction: 1 | -1): void => go({ date: turnPage(view, date, direction, today) });
   return view === 'month' ? (
     <MonthPage date={date} days={days} footer={monthFooter} onTurn={turn} />
   ) : (

@@ -1,6 +1,5 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type ReactElement, useContext } from 'react';
+import { View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -8,19 +7,25 @@ import { Touchable } from '@/components/ui/Touchable';
 import { LAYOUT, RADIUS } from '@/constants/spacing';
 import type { CalendarDay } from '@/domain/calendar/days';
 import { dayOfMonth } from '@/domain/dates';
-import { openTab } from '@/hooks/navigation';
 import { themedStyles } from '@/hooks/useTheme';
-import { useFormat } from '@/stores/locale';
 
-type Props = { day: CalendarDay; selected: boolean; today: boolean; lunar: string | null };
+import type { Words } from './entries';
+import { GoContext } from './place';
+
+type Props = {
+  day: CalendarDay;
+  selected: boolean;
+  today: boolean;
+  lunar: string | null;
+  words: Words;
+  share: ViewStyle;
+};
 
 const useStyles = themedStyles((theme) => ({
   tile: {
-    flex: 1,
     minHeight: LAYOUT.touch,
     paddingTop: 4,
     paddingBottom: 2,
-    margin: 1.5,
     alignItems: 'center',
     borderRadius: RADIUS.input,
     borderWidth: 1,
@@ -36,35 +41,34 @@ const useStyles = themedStyles((theme) => ({
   selectedDot: { backgroundColor: theme.ink.onFill },
 }));
 
-/** One day of the month, or the head of a column. It opens the Day view. */
-export function DayTile({ day, selected, today, lunar }: Props): ReactElement {
+type FaceProps = {
+  number: number;
+  note: string | null;
+  holiday: boolean;
+  selected: boolean;
+  today: boolean;
+  plans: boolean;
+  sessions: boolean;
+  counters: boolean;
+};
+
+/** It takes plain values, so that the same number in the next month is seldom drawn again. */
+function Face({
+  number,
+  note,
+  holiday,
+  selected,
+  today,
+  plans,
+  sessions,
+  counters,
+}: FaceProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const total = day.plans.length;
-  const done = day.plans.filter((plan) => plan.result === 'completed').length;
-  const [holiday] = day.holidays;
-  const note = holiday ?? lunar;
-  const label = [
-    useFormat().date(day.day, 'long'),
-    total > 0 && t('calendar.dayProgress', { done, total }),
-    ...day.holidays,
-    ...day.counters.map((counter) => counter.title),
-  ];
   const markInk = selected ? 'onFill' : 'accent';
   return (
-    <Touchable
-      aria-label={label.filter(Boolean).join(', ')}
-      testID={`calendar-day-${day.day}`}
-      style={[
-        styles.tile,
-        done > 0 && (done === total ? styles.allDone : styles.someDone),
-        today && styles.today,
-        selected && styles.selected,
-      ]}
-      onPress={() => openTab('Calendar', { view: 'day', date: day.day })}
-    >
+    <>
       <Text preset="label" ink={selected ? 'onFill' : today ? 'accent' : 'text'} maxFontSizeMultiplier={1.3}>
-        {dayOfMonth(day.day)}
+        {number}
       </Text>
       {note ? (
         <Text
@@ -78,10 +82,50 @@ export function DayTile({ day, selected, today, lunar }: Props): ReactElement {
         </Text>
       ) : null}
       <View style={styles.marks}>
-        {total > 0 && <View style={[styles.dot, selected && styles.selectedDot]} />}
-        {day.sessions.length > 0 && <Icon name="target" size={9} ink={markInk} />}
-        {day.counters.length > 0 && <Icon name="gift" size={9} ink={markInk} />}
+        {plans && <View style={[styles.dot, selected && styles.selectedDot]} />}
+        {sessions && <Icon name="target" size={9} ink={markInk} />}
+        {counters && <Icon name="gift" size={9} ink={markInk} />}
       </View>
+    </>
+  );
+}
+
+/** One day of the month, or the head of a column. It opens the Day view. */
+export function DayTile({ day, selected, today, lunar, words: { t, format }, share }: Props): ReactElement {
+  const styles = useStyles();
+  const go = useContext(GoContext);
+  const total = day.plans.length;
+  const done = day.plans.filter((plan) => plan.result === 'completed').length;
+  const [holiday] = day.holidays;
+  const label = [
+    format.date(day.day, 'long'),
+    total > 0 && t('calendar.dayProgress', { done, total }),
+    ...day.holidays,
+    ...day.counters.map((counter) => counter.title),
+  ];
+  return (
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      testID={`calendar-day-${day.day}`}
+      style={[
+        styles.tile,
+        share,
+        done > 0 && (done === total ? styles.allDone : styles.someDone),
+        today && styles.today,
+        selected && styles.selected,
+      ]}
+      onPress={() => go({ view: 'day', date: day.day })}
+    >
+      <Face
+        number={dayOfMonth(day.day)}
+        note={holiday ?? lunar}
+        holiday={holiday !== undefined}
+        selected={selected}
+        today={today}
+        plans={total > 0}
+        sessions={day.sessions.length > 0}
+        counters={day.counters.length > 0}
+      />
     </Touchable>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -17,16 +18,18 @@ type Props = { days: CalendarDay[]; weekdays: number[]; blanks?: number; selecte
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   weekday: { flex: 1, paddingVertical: SPACE.xs },
-  blank: { flex: 1, margin: 1.5, borderWidth: 1, borderColor: 'transparent' },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 3 },
+  // Just under a seventh and a third, so that rounding never wraps a row early.
+  seventh: { width: '13.48%', marginHorizontal: '0.4%' },
+  third: { width: '32.52%', marginHorizontal: '0.4%' },
 });
 
 export function DayTiles({ days, weekdays, blanks = 0, selected }: Props): ReactElement {
   const format = useFormat();
   const today = useToday();
   const lunarText = useLunarText();
-  const rows = Array.from({ length: Math.ceil((blanks + days.length) / weekdays.length) }, (_, row) =>
-    weekdays.map((_weekday, column) => days[row * weekdays.length + column - blanks]),
-  );
+  const words = { t: useTranslation().t, format };
+  const wholeWeek = weekdays.length === 7;
   return (
     <View>
       <View style={styles.row} aria-hidden>
@@ -40,27 +43,24 @@ export function DayTiles({ days, weekdays, blanks = 0, selected }: Props): React
             maxFontSizeMultiplier={1.2}
             style={styles.weekday}
           >
-            {format.weekday(weekday, weekdays.length > 3 ? 'weekdayNarrow' : 'weekdayShort')}
+            {format.weekday(weekday, wholeWeek ? 'weekdayNarrow' : 'weekdayShort')}
           </Text>
         ))}
       </View>
-      {rows.map((cells, row) => (
-        <View key={row} style={styles.row}>
-          {cells.map((day, column) =>
-            day ? (
-              <DayTile
-                key={column}
-                day={day}
-                selected={day.day === selected}
-                today={day.day === today}
-                lunar={lunarText(day.day, true)}
-              />
-            ) : (
-              <View key={column} style={styles.blank} />
-            ),
-          )}
-        </View>
-      ))}
+      <View style={styles.tiles}>
+        <View style={{ width: `${blanks * 14.28}%` }} />
+        {days.map((day, index) => (
+          <DayTile
+            key={index}
+            day={day}
+            selected={day.day === selected}
+            today={day.day === today}
+            lunar={lunarText(day.day, true)}
+            words={words}
+            share={wholeWeek ? styles.seventh : styles.third}
+          />
+        ))}
+      </View>
     </View>
   );
 }

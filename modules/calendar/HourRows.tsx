@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,13 +21,19 @@ const useStyles = themedStyles((theme) => ({
 }));
 
 /** The empty hours behind the blocks. A tap starts a plan at that hour, on the day under the finger. */
-export function HourRows({ from, columns }: { from: Day; columns: number }): ReactElement {
+export function HourRows(props: { from: Day; columns: number }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   const width = useRef(0);
   const touchedAt = useRef(0);
+  // The rows are the same on every page, so they are not drawn again for a new one.
+  const page = useRef(props);
+  useEffect(() => {
+    page.current = props;
+  });
   const startPlan = (startTime: string): void => {
+    const { from, columns } = page.current;
     const column = Math.floor((columns * touchedAt.current) / (width.current - GUTTER_WIDTH)) || 0;
     navigate('PlanEditor', { date: addDays(from, Math.max(0, Math.min(columns - 1, column))), startTime });
   };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -6,9 +6,10 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { LAYOUT, RADIUS } from '@/constants/spacing';
 import type { Day } from '@/domain/dates';
-import { openTab } from '@/hooks/navigation';
 import { themedStyles } from '@/hooks/useTheme';
 import { useFormat } from '@/stores/locale';
+
+import { GoContext } from './place';
 
 type Props = { day: Day; count: number; style?: StyleProp<ViewStyle> };
 
@@ -25,13 +26,14 @@ const useStyles = themedStyles((theme) => ({
 export function MoreButton({ day, count, style }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const go = useContext(GoContext);
   const label = t('calendar.showAll', { date: useFormat().date(day, 'long') });
   return (
     <Touchable
       aria-label={label}
       testID="calendar-more"
       style={[styles.more, style]}
-      onPress={() => openTab('Calendar', { view: 'month', date: day })}
+      onPress={() => go({ view: 'month', date: day })}
     >
       <Text preset="caption" ink="muted" centred numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {t('calendar.more', { number: count })}
