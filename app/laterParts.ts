@@ -25,3 +25,4 @@ export { PaywallScreen } from './screens/PaywallScreen';
 export { RecentlyDeletedScreen } from './screens/RecentlyDeletedScreen';
 export { WidgetsHelpScreen } from './screens/WidgetsHelpScreen';
 export { CreditsScreen } from './screens/CreditsScreen';
+export { Rescue } from './Rescue';
