@@ -54,8 +54,10 @@ export function createFormat(locale: string, hour12: boolean): Format {
   }
 
   const date: Format['date'] = (day, style) => format(style, DATE_STYLES[style], day);
+  // With `hour12: true`, Hermes on iOS writes noon as 0:00 in every locale that usually counts to 24.
+  // That is right only in Japanese.
   const timeOptions: Intl.DateTimeFormatOptions = hour12
-    ? { hour: 'numeric', minute: '2-digit', hour12: true }
+    ? { hour: 'numeric', minute: '2-digit', hourCycle: locale.startsWith('ja') ? 'h11' : 'h12' }
     : { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
 
   return {

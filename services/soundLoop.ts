@@ -1,4 +1,7 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer } from 'expo-audio';
+
+import { onForeground } from './appState';
+import { setAudioMode } from './audioMode';
 
 export type LoopOptions = {
   source: number;
@@ -14,36 +17,33 @@ export type SoundLoop = { setVolume: (volume: number) => void; stop: () => void 
 export function startLoop({ source, volume, title, onProgress }: LoopOptions): SoundLoop {
   const player = createAudioPlayer(source, { updateInterval: 1000 });
   const progress = player.addListener('playbackStatusUpdate', onProgress);
-  let stopped = false;
+  let waiting = true;
   player.loop = true;
   player.volume = volume;
-  const play = (): void => {
-    if (stopped) return;
-    // Without this, Android ends background playback after about three minutes.
-    player.setActiveForLockScreen(true, { title });
-    player.play();
-  };
-  // Where the mode is refused, the sound still plays while the app is open.
-  setAudioModeAsync({
-    shouldPlayInBackground: true,
-    playsInSilentMode: true,
-    interruptionMode: 'doNotMix',
-  }).then(play, play);
+  function play(): void {
+    if (!waiting) return;
+    try {
+      // Without this, Android ends background playback after about three minutes.
+      player.setActiveForLockScreen(true, { title });
+      player.play();
+      waiting = false;
+    } catch {
+      // iOS refuses during a phone call, and Android from the background. The next return to the app tries again.
+    }
+  }
+  const stopRetrying = onForeground(play);
+  void setAudioMode('alone').then(play);
   return {
     setVolume: (next) => void (player.volume = next),
     stop() {
-      stopped = true;
+      waiting = false;
+      stopRetrying();
       progress.remove();
       player.pause();
       player.clearLockScreenControls();
       player.remove();
       player.release();
-      // Hands the audio back, so that a chime does not stop the user's own music.
-      setAudioModeAsync({
-        shouldPlayInBackground: false,
-        playsInSilentMode: true,
-        interruptionMode: 'mixWithOthers',
-      }).catch(() => undefined);
+      void setAudioMode('mixing');
     },
   };
 }

@@ -1,28 +1,30 @@
-// `jest.requireMock('expo-audio')` also gives `players`, and `audioLog`: each play and pause with its source.
+// `jest.requireMock('expo-audio')` also gives `players`; `audioLog`, each play and pause with its source and the
+// mode that it had; and `audioSession`, whose `inCall` makes `play` throw as it does on iOS.
 jest.mock('expo-audio', () => {
   const players = [];
   const audioLog = [];
+  const audioSession = { mode: null, inCall: false };
   const createAudioPlayer = jest.fn((source = null) => {
     const record = (event, playing) => {
+      if (player.released) throw new Error('Cannot use a shared object that was already released');
+      if (playing && audioSession.inCall) throw new Error('Session activation failed');
       player.playing = playing;
-      audioLog.push({ event, source: player.source, player });
+      audioLog.push({ event, source: player.source, player, mode: audioSession.mode });
     };
-    const release = () => Object.assign(player, { playing: false, removed: true });
     const player = {
       source,
       playing: false,
       removed: false,
+      released: false,
       loop: false,
       volume: 1,
       play: jest.fn(() => record('play', true)),
       pause: jest.fn(() => record('pause', false)),
-      replace: jest.fn((next) => (player.source = next)),
-      seekTo: jest.fn(async () => undefined),
-      remove: jest.fn(release),
-      release: jest.fn(release),
+      // This only takes the player off the module's list. It is `release` that stops it.
+      remove: jest.fn(() => (player.removed = true)),
+      release: jest.fn(() => Object.assign(player, { playing: false, released: true })),
       addListener: jest.fn(() => ({ remove: jest.fn() })),
       setActiveForLockScreen: jest.fn(),
-      updateLockScreenMetadata: jest.fn(),
       clearLockScreenControls: jest.fn(),
     };
     players.push(player);
@@ -31,12 +33,14 @@ jest.mock('expo-audio', () => {
   return {
     players,
     audioLog,
+    audioSession,
     createAudioPlayer,
-    setAudioModeAsync: jest.fn(async () => undefined),
-    setIsAudioActiveAsync: jest.fn(async () => undefined),
+    setAudioModeAsync: jest.fn(async ({ interruptionMode }) => void (audioSession.mode = interruptionMode)),
   };
 });
 
 beforeEach(() => {
-  jest.requireMock('expo-audio').audioLog.length = 0;
+  const { audioLog, audioSession } = jest.requireMock('expo-audio');
+  audioLog.length = 0;
+  audioSession.inCall = false;
 });
