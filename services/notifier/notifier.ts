@@ -36,7 +36,8 @@ async function behaviourOf({
 
 async function createChannels(labels: NotifierLabels): Promise<void> {
   const { HIGH, LOW } = Notifications.AndroidImportance;
-  await Promise.all(
+  // Android rings on a channel of its own where one of these is missing.
+  await Promise.allSettled(
     (['reminder', 'phaseEnd', 'session'] as const).map((kind) =>
       Notifications.setNotificationChannelAsync(kind, {
         name: labels[kind],

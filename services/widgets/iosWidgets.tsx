@@ -1,5 +1,6 @@
 import { HStack, Spacer, Text, VStack } from '@expo/ui/swift-ui';
 import {
+  background,
   containerBackground,
   font,
   foregroundStyle,
@@ -17,19 +18,19 @@ import type { WidgetFace, WidgetSnapshot } from '@/domain/widgets/snapshot';
 
 // A 'widget' function is sent to the widget's own process as text. It can use only its arguments and
 // @expo/ui under their own names, and it gets empty props while iOS draws a placeholder.
+// iOS 16, which alone reports no content margins, ignores `containerBackground`.
 type Props = Partial<WidgetFace> & { link?: string };
 
 function TodayLayout({ today, palettes, link }: Props, environment: WidgetEnvironment): ReactElement {
   'widget';
   if (!today || !palettes || !link) return <Spacer modifiers={[containerBackground('clear', 'widget')]} />;
   const colours = palettes[environment.colorScheme ?? 'light'];
+  const ground = environment.widgetContentMargins
+    ? containerBackground(colours.background, 'widget')
+    : background(colours.background);
   const small = [font({ size: 12 }), foregroundStyle(colours.muted), lineLimit(1)];
   return (
-    <VStack
-      alignment="leading"
-      spacing={4}
-      modifiers={[padding({ all: 14 }), containerBackground(colours.background, 'widget'), widgetURL(link)]}
-    >
+    <VStack alignment="leading" spacing={4} modifiers={[padding({ all: 14 }), ground, widgetURL(link)]}>
       <HStack>
         <Text modifiers={[font({ size: 13, weight: 'bold' }), foregroundStyle(colours.accent)]}>
           {today.heading}
@@ -68,10 +69,11 @@ function CounterLayout({ counter, palettes, link }: Props, environment: WidgetEn
   'widget';
   if (!counter || !palettes || !link) return <Spacer modifiers={[containerBackground('clear', 'widget')]} />;
   const colours = palettes[environment.colorScheme ?? 'light'];
+  const ground = environment.widgetContentMargins
+    ? containerBackground(colours.background, 'widget')
+    : background(colours.background);
   return (
-    <HStack
-      modifiers={[padding({ all: 14 }), containerBackground(colours.background, 'widget'), widgetURL(link)]}
-    >
+    <HStack modifiers={[padding({ all: 14 }), ground, widgetURL(link)]}>
       <VStack alignment="leading" spacing={4}>
         <Text modifiers={[font({ size: 12 }), foregroundStyle(colours.muted)]}>{counter.heading}</Text>
         <Text

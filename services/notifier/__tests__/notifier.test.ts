@@ -41,7 +41,8 @@ test('a reminder is scheduled at its instant with its buttons, and is read back 
   expect(await notifier.pending()).toEqual([notice]);
 });
 
-test('the buttons open the app, and Android gets its channels', async () => {
+test('the buttons open the app, and Android gets its channels, even if one is refused', async () => {
+  if (Platform.OS === 'android') expo.setNotificationChannelAsync.mockRejectedValueOnce(new Error('Refused'));
   await notifier.prepare(LABELS);
   expect(expo.setNotificationCategoryAsync).toHaveBeenCalledWith('reminder', [
     { identifier: 'done', buttonTitle: 'Done', options: { opensAppToForeground: true } },

@@ -97,7 +97,7 @@ if (Platform.OS === 'ios') {
   function render(layout, props, environment) {
     const views = 'HStack VStack Spacer Text Image'.split(' ').map((name) => [name, name]);
     const modifiers =
-      `containerBackground font foregroundStyle frame lineLimit minimumScaleFactor monospacedDigit
+      `background containerBackground font foregroundStyle frame lineLimit minimumScaleFactor monospacedDigit
       multilineTextAlignment padding widgetURL`
         .split(/\s+/)
         .map((name) => [name, (value) => ({ [name]: value })]);
@@ -121,6 +121,18 @@ if (Platform.OS === 'ios') {
     expect(textsIn(counter)).toEqual(['no counters']);
     expect(counter.props.modifiers).toContainEqual({ widgetURL: 'focusplanner://counters' });
     for (const { layout } of [Today, Counter]) expect(textsIn(render(layout, {}, {}))).toEqual([]);
+  });
+
+  test.each([
+    ['16', {}, 'background'],
+    ['17', { widgetContentMargins: { top: 16 } }, 'containerBackground'],
+  ])('on iOS %s each widget has its style’s ground', async (_, environment, modifier) => {
+    await surfacesOf({ linked: true }).homeScreen.show(snapshot);
+    for (const { layout, timeline } of [mockPhone.widgets.Today, mockPhone.widgets.Counter]) {
+      expect(render(layout, timeline[0].props, environment).props.modifiers).toContainEqual({
+        [modifier]: snapshot[0].face.palettes.light.background,
+      });
+    }
   });
 
   test('one activity counts by itself, shows a pause, and ends with the session', async () => {
