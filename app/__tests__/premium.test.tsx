@@ -6,6 +6,7 @@ import { hasRoomForTemplate } from '@/modules/editor/templateActions';
 import { localBilling } from '@/stores/billing';
 import { flushData, getData, getDevice } from '@/stores/data';
 import { getSettings, updateSettings } from '@/stores/settings';
+import { startTimer } from '@/stores/timer';
 import { killApp, launchApp, NOW, seed, tap, tapText, wait } from '@/testing/app';
 
 const ago = (ms) => toTimestamp(Date.parse(NOW) - ms);
@@ -41,33 +42,36 @@ async function saveThirdTemplate() {
   if (screen.queryByText('See Premium')) await tapText('See Premium');
 }
 
-/** Each item, the path of its screen, and the taps that use it. */
+/** Each item, its screen, and the taps that use it. */
 const ITEMS = [
-  ['a third template', '/plans', [saveThirdTemplate]],
-  ['a decorative paper', '/memo', ['memo-paper', 'paper-stars']],
-  ['a clock style', '/focus', ['focus-start', 'timer-flip-clock', 'flip-style', 'clock-style-neon']],
-  ['a widget style', '/widgets', ['widget-style-indigo']],
-  ['an ambient sound', '/focus', ['sound-row', 'sound-ocean']],
-  ['the gesture lock', '/lock', ['lock-choose-gesture']],
-  ['advanced statistics', '/stats', ['stats-advanced']],
-  ['the CSV export', '/stats', ['stats-export-csv']],
-  ['the PDF export', '/stats', ['stats-export-pdf']],
+  ['a third template', 'Credits', [saveThirdTemplate]],
+  ['a decorative paper', 'MemoEditor', ['memo-paper', 'paper-stars']],
+  ['a clock style', 'FlipClock', ['flip-style', 'clock-style-neon']],
+  ['a widget style', 'WidgetsHelp', ['widget-style-indigo']],
+  ['an ambient sound', 'Timer', ['sound-row', 'sound-ocean']],
+  ['the gesture lock', 'Lock', ['lock-choose-gesture']],
+  ['the biometric lock', 'Lock', ['lock-choose-biometric']],
+  ['advanced statistics', 'Stats', ['stats-advanced']],
+  ['the CSV export', 'Stats', ['stats-export-csv']],
+  ['the PDF export', 'Stats', ['stats-export-pdf']],
 ] as const;
 
-describe.each(STATES)('$state', ({ trialAge, allowed, arrange }) => {
-  test.each(ITEMS)(`%s ${allowed ? 'is open' : 'leads to the Paywall'}`, async (_item, path, steps) => {
-    await open(path, trialAge);
+test.each(STATES)(
+  '$state: every item is open, or leads to the Paywall',
+  async ({ trialAge, allowed, arrange }) => {
+    await open('/credits', trialAge);
     arrange();
-    for (const step of steps) await (typeof step === 'string' ? tap(step) : step());
-    expect(onPaywall()).toBe(!allowed);
-  });
-
-  test(`the ad slot is ${allowed ? 'empty' : 'filled'}`, async () => {
-    await open('/stats', trialAge);
-    arrange();
-    expect(screen.queryAllByTestId('upgrade-card')).toHaveLength(allowed ? 0 : 1);
-  });
-});
+    act(() => startTimer(null));
+    for (const [item, name, steps] of ITEMS) {
+      act(() => navigationRef.resetRoot({ routes: [{ name, key: item }] }));
+      await wait();
+      for (const step of steps) await (typeof step === 'string' ? tap(step) : step());
+      expect({ item, allowed: !onPaywall() }).toEqual({ item, allowed });
+    }
+    const ads = screen.queryAllByTestId('upgrade-card', { includeHiddenElements: true });
+    expect(ads).toHaveLength(allowed ? 0 : 1);
+  },
+);
 
 test('a choice falls back as the trial ends with the app open, and returns on subscribing', async () => {
   await open('/widgets', 72 * HOUR - MINUTE / 2);
@@ -106,5 +110,5 @@ test('the Paywall reports each outcome, and a purchase outlives the app until it
 
   jest.setSystemTime(Date.parse(getDevice().entitlement.expiresAt));
   await wait(2 * MINUTE);
-  expect(screen.getByText('You are on the free version')).toBeTruthy();
+  expect(screen.getByText('Free version')).toBeTruthy();
 });

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { Header } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { navigate, openTab } from '@/hooks/navigation';
 import { replayGuide } from '@/modules/guide/progress';
+import { AccessCard } from '@/modules/premium/AccessCard';
 import { UpgradeCard } from '@/modules/premium/UpgradeCard';
-import { AccessCard } from '@/modules/settings/AccessCard';
 import { DataSection } from '@/modules/settings/DataSection';
 import { Preferences } from '@/modules/settings/Preferences';
 import { Section } from '@/modules/settings/Section';
@@ -34,31 +35,33 @@ export function MeScreen(): ReactElement {
           />
         </Section>
         <Preferences />
-        <DataSection />
-        <Section title={t('me.help')}>
-          <ListRow
-            icon="grid"
-            title={t('widgets.title')}
-            testID="me-widgets"
-            onPress={() => navigate('WidgetsHelp')}
-          />
-          <ListRow
-            icon="compass"
-            title={t('me.replayGuide')}
-            testID="me-guide"
-            onPress={() => {
-              replayGuide();
-              openTab('Plans');
-            }}
-          />
-          <ListRow
-            icon="info"
-            title={t('credits.title')}
-            testID="me-credits"
-            onPress={() => navigate('Credits')}
-          />
-        </Section>
-        <UpgradeCard />
+        <AfterFirstFrame>
+          <DataSection />
+          <Section title={t('me.help')}>
+            <ListRow
+              icon="grid"
+              title={t('widgets.title')}
+              testID="me-widgets"
+              onPress={() => navigate('WidgetsHelp')}
+            />
+            <ListRow
+              icon="compass"
+              title={t('me.replayGuide')}
+              testID="me-guide"
+              onPress={() => {
+                replayGuide();
+                openTab('Plans');
+              }}
+            />
+            <ListRow
+              icon="info"
+              title={t('credits.title')}
+              testID="me-credits"
+              onPress={() => navigate('Credits')}
+            />
+          </Section>
+          <UpgradeCard />
+        </AfterFirstFrame>
       </ScrollBody>
     </Screen>
   );

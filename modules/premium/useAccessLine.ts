@@ -14,7 +14,7 @@ export function useAccessLine(): string {
   const { active } = useEntitlement();
   const trialStartAt = useSetting('trialStartAt');
   const hours = useClock(() => Math.ceil(trialLeft(trialStartAt, Date.now()) / HOUR) - 1);
-  if (active) return t('premium.active');
-  if (!premium) return t('premium.freeVersion');
-  return hours > 0 ? t('premium.trialHours', { hours }) : t('premium.trialLastHour');
+  if (active) return t('me.subscribed');
+  if (!premium) return t('me.free');
+  return hours > 0 ? t('me.trial', { hours }) : t('me.trialEnding');
 }

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { navigate } from '@/hooks/navigation';
+
+import { useAccessLine } from './useAccessLine';
+
+export function AccessCard(): ReactElement {
+  const { t } = useTranslation();
+  const line = useAccessLine();
+  return (
+    <Card>
+      <ListRow
+        icon="star"
+        title={t('common.premium')}
+        line={line}
+        testID="me-premium"
+        onPress={() => navigate('Paywall')}
+      />
+    </Card>
+  );
+}
