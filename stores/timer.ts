@@ -7,7 +7,7 @@ import {
   advance,
   applyCommand,
   createTimer,
-  NO_PLAN,
+  linkTo,
   type PlanLink,
   sessionOf,
   shiftClock,
@@ -47,27 +47,19 @@ function update(change: (timer: Timer, now: number) => Timer): void {
   if (timer) save(change(timer, now));
 }
 
-function linkTo(ref: OccurrenceRef | null): PlanLink {
-  const occurrence = ref && findOccurrence(getData(), ref);
-  if (!occurrence) return NO_PLAN;
-  return {
-    planId: occurrence.planId,
-    occurrenceDate: occurrence.occurrenceDate,
-    planTitle: occurrence.title,
-  };
-}
+const linkOf = (ref: OccurrenceRef | null): PlanLink => linkTo(ref && findOccurrence(getData(), ref));
 
 /** Starts a session with the remembered choices, unless one is running. */
 export function startTimer(ref: OccurrenceRef | null): void {
   const now = readTimerClock();
-  if (!getTimer()) save(createTimer(newId(), getSettings().focus, linkTo(ref), now));
+  if (!getTimer()) save(createTimer(newId(), getSettings().focus, linkOf(ref), now));
 }
 
 export const commandTimer = (command: TimerCommand): void =>
   update((timer, now) => applyCommand(timer, command, now));
 
 export const linkTimer = (ref: OccurrenceRef | null): void =>
-  update((timer) => ({ ...timer, ...linkTo(ref) }));
+  update((timer) => ({ ...timer, ...linkOf(ref) }));
 
 /** Stores how far the session has come, which no later change of the clock can take back. */
 export const checkpointTimer = (): void => update(advance);
@@ -78,7 +70,7 @@ export function endTimer(): FocusSession | null {
   const timer = getTimer();
   if (!timer) return null;
   const { planId, occurrenceDate } = timer;
-  const planTitle = linkTo(planId ? { planId, occurrenceDate } : null).planTitle ?? timer.planTitle;
+  const planTitle = linkOf(planId ? { planId, occurrenceDate } : null).planTitle ?? timer.planTitle;
   const session = sessionOf({ ...timer, planTitle }, now);
   commit({ put: { focusSessions: [session] }, remove: { timers: [timer.id] } });
   return session;

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import fc from 'fast-check';
+import { Circle } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import { HOUR, MINUTE, SECOND } from '@/domain/dates';
@@ -194,7 +195,8 @@ test('a clock set back, with the app open or closed, takes no time from the sess
   expect(screen.getByTestId('timer-time')).toHaveTextContent('13:57');
 });
 
-test('a tick renders only the digits, once, and writes nothing', async () => {
+test('a tick renders only the digits and the ring, once each, and writes nothing', async () => {
+  const circle = jest.spyOn(Circle.prototype, 'render');
   await open();
   await tap('focus-start');
   await wait(2 * SECOND);
@@ -202,6 +204,8 @@ test('a tick renders only the digits, once, and writes nothing', async () => {
   await wait(SECOND);
   await wait(SECOND);
   expect(Text.mock.calls.map(([{ children }]) => children)).toEqual(['24:57', '24:56']);
+  // A ring is two circles. A render of the companion, or of the ring on the tab beneath, would add more.
+  expect(circle).toHaveBeenCalledTimes(2 * 2);
   expect(AsyncStorage.setItem).not.toHaveBeenCalled();
   expect(AsyncStorage.multiSet).not.toHaveBeenCalled();
 });

@@ -1,5 +1,6 @@
 import { HOUR, localDay, localTime, MINUTE, SECOND, toTimestamp } from '@/domain/dates';
 import type { FocusSession, FocusSetup, Phase, Timer } from '@/domain/entities/focus';
+import type { Occurrence } from '@/domain/plans/occurrences';
 import { LEAST_COUNTED_SECONDS } from '@/domain/stats/totals';
 
 export const EXTENSION_MINUTES = 5;
@@ -9,6 +10,11 @@ const LONGEST_WAIT = 60 * MINUTE;
 export type PlanLink = Pick<Timer, 'planId' | 'occurrenceDate' | 'planTitle'>;
 
 export const NO_PLAN: PlanLink = { planId: null, occurrenceDate: null, planTitle: null };
+
+export const linkTo = (occurrence: Occurrence | null): PlanLink =>
+  occurrence
+    ? { planId: occurrence.planId, occurrenceDate: occurrence.occurrenceDate, planTitle: occurrence.title }
+    : NO_PLAN;
 
 export const isRest = (phase: Phase): boolean => phase === 'shortRest' || phase === 'longRest';
 

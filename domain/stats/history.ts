@@ -1,7 +1,6 @@
 import type { Data } from '@/domain/data/data';
 import { addDays, type Day, eachDay, SECOND, toTimestamp } from '@/domain/dates';
 import type { FocusSession } from '@/domain/entities/focus';
-import { NO_PLAN, type PlanLink } from '@/domain/focus/timer';
 import { findOccurrence, type Occurrence } from '@/domain/plans/occurrences';
 import { compareText } from '@/domain/text';
 
@@ -33,11 +32,6 @@ export const lastHistoryDay = (data: Data, today: Day): Day =>
   today;
 
 export type SessionEdit = Partial<Omit<FocusSession, 'id'>>;
-
-export const linkTo = (occurrence: Occurrence | null): PlanLink =>
-  occurrence
-    ? { planId: occurrence.planId, occurrenceDate: occurrence.occurrenceDate, planTitle: occurrence.title }
-    : NO_PLAN;
 
 /** Null where there is nothing to check in: no plan, a deleted one, or a series with no occurrence named. */
 export function occurrenceOfSession(data: Data, { planId, occurrenceDate }: FocusSession): Occurrence | null {

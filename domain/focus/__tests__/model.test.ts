@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { SECOND } from '@/domain/dates';
 import { focusSessionSchema, timerSchema } from '@/domain/entities/focus';
 import { at, aTimer } from '@/testing/timers';
+import { inZone } from '@/testing/zones';
 
 import { timerAlerts } from '../alerts';
 import { advance, applyCommand, sessionOf, shiftClock } from '../timer';
@@ -73,27 +74,32 @@ const gaps = fc.oneof(
   { weight: 1, arbitrary: fc.nat(50_000) },
 );
 const COMMANDS = ['pause', 'resume', 'nextRound', 'extend'];
+const ZONES = ['America/New_York', 'Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Asia/Kathmandu'];
 const RUNS = { seed: 4, numRuns: 400 };
 const START = at('09:00');
 
-test('the record agrees with a second-by-second model, whenever the app looks or is killed', () => {
-  const steps = fc.array(fc.tuple(gaps, fc.constantFrom(...COMMANDS, 'look', 'kill')), {
-    maxLength: 30,
-    size: 'max',
-  });
+test('the record agrees with a second-by-second model, whenever the app looks or is killed, in any zone', () => {
+  const steps = fc.array(
+    fc.tuple(gaps, fc.constantFrom(...COMMANDS, 'look', 'kill'), fc.constantFrom(...ZONES)),
+    {
+      maxLength: 30,
+      size: 'max',
+    },
+  );
   fc.assert(
-    fc.property(setups, steps, (setup, events) => {
+    fc.property(setups, steps, fc.constantFrom(...ZONES), (setup, events, lastZone) => {
       const model = new Model(setup);
       let timer = aTimer(setup);
       let now = START;
-      for (const [seconds, event] of events) {
+      for (const [seconds, event, zone] of events) {
         for (let second = 0; second < seconds; second++) model.tick();
         now += seconds * SECOND;
         model.command(COMMANDS.includes(event) ? event : null);
-        if (event === 'kill') timer = timerSchema.parse(JSON.parse(JSON.stringify(timer)));
-        else timer = event === 'look' ? advance(timer, now) : applyCommand(timer, event, now);
-
-        const view = viewTimer(timer, now);
+        const view = inZone(zone, () => {
+          if (event === 'kill') timer = timerSchema.parse(JSON.parse(JSON.stringify(timer)));
+          else timer = event === 'look' ? advance(timer, now) : applyCommand(timer, event, now);
+          return viewTimer(timer, now);
+        });
         expect([view.phase, view.activity === 'ended', view.activity === 'paused']).toEqual([
           model.phase,
           model.over,
@@ -103,9 +109,11 @@ test('the record agrees with a second-by-second model, whenever the app looks or
         const rings = !model.over && !model.paused && model.phase !== 'waiting';
         expect(timerAlerts(timer, now)[0]?.at).toBe(rings ? now + model.left * SECOND : undefined);
       }
-      const session = focusSessionSchema.parse(sessionOf(timer, now));
+      const session = focusSessionSchema.parse(inZone(lastZone, () => sessionOf(timer, now)));
       const { focus, rest, waiting, pauses, rounds, passed } = model.totals;
       expect(session).toMatchObject({
+        localDate: '2027-01-13',
+        localTime: '09:00',
         focusSeconds: focus,
         breakSeconds: rest,
         breakCount: pauses,
