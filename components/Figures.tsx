@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/spacing';
 import { themedStyles } from '@/hooks/useTheme';
@@ -9,28 +9,40 @@ import { Text } from './ui/Text';
 export type Figure = { label: string; value: string; testID?: string };
 
 const useStyles = themedStyles((theme) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   figure: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '26%',
     paddingVertical: SPACE.sm,
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: 2,
+    justifyContent: 'center',
     borderRadius: RADIUS.input,
     backgroundColor: theme.raised,
   },
 }));
 
-/** A row of values over their names, which wraps where they do not fit. */
+/** Tiles in a wrapping row share it equally, or take a line each where the text is large. */
+export function useTileWidth(): ViewStyle {
+  return { flexGrow: 1, flexBasis: useWindowDimensions().fontScale > 1.3 ? '100%' : '25%' };
+}
+
+/** A tile's value. Where it wraps, each number stays with its unit. */
+export function TileValue({ value, testID }: Omit<Figure, 'label'>): ReactElement {
+  const { width } = useWindowDimensions();
+  return (
+    <Text preset={width < 360 ? 'label' : 'strong'} centred testID={testID}>
+      {value.replace(/(\d) /g, '$1\u00A0')}
+    </Text>
+  );
+}
+
+/** Values over their names. */
 export function Figures({ figures }: { figures: readonly Figure[] }): ReactElement {
   const styles = useStyles();
+  const width = useTileWidth();
   return (
-    <View style={styles.row}>
+    <View style={styles.tiles}>
       {figures.map(({ label, value, testID }) => (
-        <View key={label} accessible style={styles.figure}>
-          <Text preset="strong" centred testID={testID}>
-            {value}
-          </Text>
+        <View key={label} accessible style={[styles.figure, width]}>
+          <TileValue value={value} testID={testID} />
           <Text preset="caption" ink="muted" centred>
             {label}
           </Text>

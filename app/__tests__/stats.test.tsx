@@ -14,7 +14,7 @@ const essay = aPlan({ title: 'Essay', date: '2027-01-13' });
 const today = aSession({ id: 'today', planId: essay.id, planTitle: 'Essay', focusSeconds: 1507 });
 const on = (localDate, fields = {}) => aSession({ localDate, localTime: '09:00', ...fields });
 const stored = () => getData().focusSessions.get('today');
-const textOf = (testId) => screen.getByTestId(testId).props.children;
+const textOf = (testId) => screen.getByTestId(testId).props.children.replaceAll('\u00A0', ' ');
 
 function lastShared() {
   const [uri, { mimeType }] = jest.mocked(shareAsync).mock.lastCall;

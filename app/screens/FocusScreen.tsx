@@ -2,11 +2,13 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
 import { Screen, useBodyProps } from '@/components/ui/Screen';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useData } from '@/hooks/useData';
+import { useShowing } from '@/hooks/useShowing';
 import { CompanionChoice } from '@/modules/focus/setup/CompanionChoice';
 import { RoundOptions } from '@/modules/focus/setup/RoundOptions';
 import { RunningCard } from '@/modules/focus/setup/RunningCard';
@@ -22,8 +24,15 @@ export function FocusScreen({ route }: ScreenProps<'Focus'>): ReactElement {
   const form = useLengthForm();
   const bodyProps = useBodyProps();
   const body = useRef<ScrollView>(null);
-  // A new session or a newly linked plan is at the top, wherever the tab was left.
-  useEffect(() => body.current?.scrollTo({ y: 0, animated: false }), [timer?.id, route.params?.planId]);
+  const showing = useShowing();
+  const subject = `${timer?.id} ${route.params?.planId}`;
+  const seen = useRef(subject);
+  // A new session or a newly linked plan is at the top, wherever the tab was left. A hidden page cannot scroll.
+  useEffect(() => {
+    if (!showing || seen.current === subject) return;
+    seen.current = subject;
+    body.current?.scrollTo({ y: 0, animated: false });
+  }, [showing, subject]);
   return (
     <Screen>
       <Header kicker={t('focus.kicker')} title={t('tabs.Focus')}>
@@ -32,13 +41,15 @@ export function FocusScreen({ route }: ScreenProps<'Focus'>): ReactElement {
       <ScrollView ref={body} {...bodyProps}>
         {timer && <RunningCard planTitle={timer.planTitle} />}
         <SetupCard params={route.params} form={form} running={timer !== undefined} />
-        <CompanionChoice />
-        <Card>
-          <View>
-            <SoundRow />
-            <RoundOptions form={form} />
-          </View>
-        </Card>
+        <AfterFirstFrame>
+          <CompanionChoice />
+          <Card>
+            <View>
+              <SoundRow />
+              <RoundOptions form={form} />
+            </View>
+          </Card>
+        </AfterFirstFrame>
       </ScrollView>
     </Screen>
   );

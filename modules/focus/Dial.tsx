@@ -20,13 +20,15 @@ const strokeFor = (size: number): number => Math.round((11 * size) / DIAL_SIZE);
 const styles = StyleSheet.create({
   dial: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
   glow: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  label: { maxWidth: '72%' },
+  label: { maxWidth: '76%' },
+  smallLabel: { fontSize: 11, letterSpacing: 0.5 },
 });
 
 type FaceProps = { size: number; tone: Tone; label: string; breathing?: boolean; children: ReactNode };
 
 function Face({ size, tone, label, breathing, children }: FaceProps): ReactElement {
   const colour = useTheme().fill[tone];
+  const small = size < 190;
   const glow = gradientStyle(
     `radial-gradient(circle closest-side, ${wash(colour, 0.16)} 0%, ${wash(colour, 0)} 100%)`,
   );
@@ -39,8 +41,8 @@ function Face({ size, tone, label, breathing, children }: FaceProps): ReactEleme
         ink="muted"
         centred
         aria-live="polite"
-        maxFontSizeMultiplier={1.2}
-        style={styles.label}
+        maxFontSizeMultiplier={small ? 1 : 1.2}
+        style={[styles.label, small && styles.smallLabel]}
       >
         {label}
       </Text>

@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,6 +10,7 @@ import { Slider } from '@/components/ui/Slider';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { AMBIENCE_IDS, type SoundId, TRACK_IDS } from '@/constants/sounds';
+import { LAYOUT, SPACE } from '@/constants/spacing';
 import { isFreeSound } from '@/domain/sounds';
 import { requirePremium } from '@/hooks/requirePremium';
 import { usePremium } from '@/stores/access';
@@ -16,10 +18,10 @@ import { updateSettings, useSetting } from '@/stores/settings';
 
 import { startPreview, stopPreview, usePreview } from './playback';
 
-const GROUPS = [
-  ['music', TRACK_IDS],
-  ['ambience', AMBIENCE_IDS],
-] as const;
+const styles = StyleSheet.create({
+  icon: { width: LAYOUT.touch, alignItems: 'center' },
+  heading: { marginTop: SPACE.md, marginBottom: SPACE.xs },
+});
 
 function choose(soundId: SoundId): void {
   stopPreview();
@@ -57,8 +59,10 @@ function Volume(): ReactElement {
   const { t } = useTranslation();
   const volume = useSetting('volume');
   return (
-    <Row gap="md">
-      <Icon name="volume-2" ink="accent" />
+    <Row>
+      <View style={styles.icon}>
+        <Icon name="volume-2" ink="accent" />
+      </View>
       <Stack grow>
         <Slider
           label={t('sounds.volume')}
@@ -71,29 +75,45 @@ function Volume(): ReactElement {
   );
 }
 
+type GroupProps = { group: 'music' | 'ambience'; ids: readonly SoundId[]; chosen: SoundId };
+
+function Group({ group, ids, chosen }: GroupProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text preset="kicker" ink="muted" role="heading" aria-level={2} style={styles.heading}>
+        {t(`sounds.${group}`)}
+      </Text>
+      {ids.map((id) => (
+        <SoundChoice key={id} id={id} selected={id === chosen} />
+      ))}
+    </>
+  );
+}
+
 export function SoundPicker({ chosen }: { chosen: SoundId }): ReactElement {
   const { t } = useTranslation();
   useEffect(() => stopPreview, []);
   return (
-    <>
+    <View>
       <Volume />
-      <ChoiceRow
-        icon="volume-x"
-        title={t('sounds.names.silence')}
-        selected={chosen === 'silence'}
-        testID="sound-silence"
-        onPress={() => choose('silence')}
-      />
-      {GROUPS.map(([group, ids]) => (
-        <View key={group}>
-          <Text preset="kicker" ink="muted" role="heading" aria-level={2}>
-            {t(`sounds.${group}`)}
-          </Text>
-          {ids.map((id) => (
-            <SoundChoice key={id} id={id} selected={id === chosen} />
-          ))}
+      <Row>
+        <View style={styles.icon}>
+          <Icon name="volume-x" ink="accent" />
         </View>
-      ))}
-    </>
+        <Stack grow>
+          <ChoiceRow
+            title={t('sounds.names.silence')}
+            selected={chosen === 'silence'}
+            testID="sound-silence"
+            onPress={() => choose('silence')}
+          />
+        </Stack>
+      </Row>
+      <Group group="music" ids={TRACK_IDS} chosen={chosen} />
+      <AfterFirstFrame>
+        <Group group="ambience" ids={AMBIENCE_IDS} chosen={chosen} />
+      </AfterFirstFrame>
+    </View>
   );
 }

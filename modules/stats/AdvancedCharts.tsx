@@ -97,7 +97,7 @@ export function AdvancedCharts({ lastDay }: { lastDay: Day }): ReactElement {
           <FocusChart {...chart} />
         </Titled>
       ))}
-      <CheckInChart weeks={weeks} />
+      {weeks.some((week) => week.completed + week.failed > 0) && <CheckInChart weeks={weeks} />}
     </Stack>
   );
 }

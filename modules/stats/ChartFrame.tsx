@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, startTransition, useState } from 'react';
 import { View } from 'react-native';
 import type { CartesianChartTheme } from 'react-native-chart-kit/v2';
 
@@ -28,7 +28,9 @@ export function ChartFrame({ children }: { children: (look: ChartLook) => ReactE
       testID="chart"
       style={{ height: HEIGHT }}
       // A covered screen measures nothing on the web, and the chart would blink on coming back.
-      onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width) || width)}
+      onLayout={({ nativeEvent }) =>
+        startTransition(() => setWidth(Math.floor(nativeEvent.layout.width) || width))
+      }
     >
       {width > 0 && children({ width, height: HEIGHT, theme })}
     </View>

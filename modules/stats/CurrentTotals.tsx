@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TileValue, useTileWidth } from '@/components/Figures';
 import { useCardStyles } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -25,13 +26,7 @@ const LOOKS = {
 
 const useStyles = themedStyles((theme) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  tile: {
-    flexGrow: 1,
-    minWidth: '30%',
-    paddingVertical: SPACE.md,
-    paddingHorizontal: SPACE.sm,
-    alignItems: 'center',
-  },
+  tile: { paddingVertical: SPACE.md, paddingHorizontal: 2, alignItems: 'center' },
   selected: { borderColor: theme.fill.accent, backgroundColor: wash(theme.fill.accent) },
   badge: { padding: SPACE.sm, borderRadius: 10, marginBottom: SPACE.sm },
 }));
@@ -40,6 +35,7 @@ const useStyles = themedStyles((theme) => ({
 export function CurrentTotals({ data, period, onShow }: PeriodProps): ReactElement {
   const styles = useStyles();
   const { surface } = useCardStyles();
+  const width = useTileWidth();
   const { fill } = useTheme();
   const { t } = useTranslation();
   const format = useFormat();
@@ -57,16 +53,17 @@ export function CurrentTotals({ data, period, onShow }: PeriodProps): ReactEleme
             role="tab"
             aria-selected={selected}
             testID={`stats-${unit}`}
-            style={[surface, styles.tile, selected && styles.selected]}
+            style={[surface, styles.tile, width, selected && styles.selected]}
             onPress={() => onShow(current)}
           >
             <View style={[styles.badge, { backgroundColor: wash(fill[tone], 0.14) }]}>
               <Icon name={icon} size={16} ink={tone} />
             </View>
-            <Text preset="strong" testID={`stats-${unit}-total`}>
-              {format.duration(focusSecondsBetween(data, current.from, current.to))}
-            </Text>
-            <Text preset="caption" ink={selected ? 'accent' : 'muted'}>
+            <TileValue
+              testID={`stats-${unit}-total`}
+              value={format.duration(focusSecondsBetween(data, current.from, current.to))}
+            />
+            <Text preset="caption" ink={selected ? 'accent' : 'muted'} centred>
               {t(`stats.current.${unit}`)}
             </Text>
           </Touchable>

@@ -26,7 +26,7 @@ export function FocusChart({ title, points, line, marked, onPick }: Props): Reac
   const { t } = useTranslation();
   const format = useFormat();
   const most = Math.max(...points.map((point) => point.seconds));
-  const inHours = most >= 3 * HOUR_SECONDS;
+  const inHours = most > 1.5 * HOUR_SECONDS;
   const unit = inHours ? HOUR_SECONDS : 60;
   const spoken = points
     .filter((point) => point.seconds > 0)
@@ -35,7 +35,7 @@ export function FocusChart({ title, points, line, marked, onPick }: Props): Reac
     data: points.map((point, index) => ({ place: String(index), amount: point.seconds / unit })),
     xKey: 'place' as const,
     yKey: 'amount' as const,
-    yDomain: { min: 0, max: Math.max(most / unit, inHours ? 3 : 10), nice: true },
+    yDomain: { min: 0, max: Math.max(most / unit, inHours ? 2 : 10), nice: true },
     formatXLabel: (place: unknown) => points[Number(place)]?.label ?? '',
     formatYLabel: (amount: number) =>
       !Number.isInteger(amount)

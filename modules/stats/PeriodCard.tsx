@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Figures } from '@/components/Figures';
 import { Card } from '@/components/ui/Card';
@@ -9,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { addDays, dayOfMonth, daysBetween } from '@/domain/dates';
 import { lastHistoryDay } from '@/domain/stats/history';
 import { periodAround, stepPeriod } from '@/domain/stats/periods';
-import { type PeriodTotals, totalsByDay } from '@/domain/stats/totals';
+import { totalsByDay, totalsOf } from '@/domain/stats/totals';
 import { useToday } from '@/stores/clock';
 import { useFormat, useWeekStart } from '@/stores/locale';
 
@@ -18,16 +19,12 @@ import { FocusChart } from './FocusChart';
 import { periodFigures, periodTitle } from './wording';
 
 /** The period on show, with its daily bars. A single day stands out among those of its week. */
-export function PeriodCard({
-  data,
-  period,
-  totals,
-  onShow,
-}: PeriodProps & { totals: PeriodTotals }): ReactElement {
+export function PeriodCard({ data, period, onShow }: PeriodProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const weekStart = useWeekStart();
+  const { width } = useWindowDimensions();
   const charted = period.unit === 'day' ? periodAround(period.from, 'week', weekStart) : period;
   const points = totalsByDay(data, charted).map(({ day, seconds }) => ({
     label: period.unit === 'month' ? String(dayOfMonth(day)) : format.date(day, 'weekdayNarrow'),
@@ -47,7 +44,13 @@ export function PeriodCard({
           onPress={() => onShow(stepPeriod(period, -1))}
         />
         <Stack grow aria-live="polite">
-          <Text preset="strong" role="heading" aria-level={2} centred testID="stats-period">
+          <Text
+            preset={width < 360 ? 'label' : 'strong'}
+            role="heading"
+            aria-level={2}
+            centred
+            testID="stats-period"
+          >
             {periodTitle(period, format, t)}
           </Text>
         </Stack>
@@ -65,7 +68,7 @@ export function PeriodCard({
         marked={period.unit === 'day' ? daysBetween(charted.from, period.from) : undefined}
         onPick={openDay}
       />
-      <Figures figures={periodFigures(period, totals, format, t)} />
+      <Figures figures={periodFigures(period, totalsOf(data, period, today), format, t)} />
     </Card>
   );
 }

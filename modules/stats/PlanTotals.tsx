@@ -6,16 +6,21 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { PeriodTotals } from '@/domain/stats/totals';
+import type { Data } from '@/domain/data/data';
+import type { Period } from '@/domain/stats/periods';
+import { totalsOf } from '@/domain/stats/totals';
+import { useToday } from '@/stores/clock';
 import { useFormat } from '@/stores/locale';
 
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 20;
 
-export function PlanTotals({ totals: { plans, seconds: whole } }: { totals: PeriodTotals }): ReactElement {
+export function PlanTotals({ data, period }: { data: Data; period: Period }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const [shown, setShown] = useState(FIRST_SHOWN);
+  const { plans, seconds: whole } = totalsOf(data, period, useToday());
+  if (plans.length === 0) return null;
   return (
     <Card title={t('stats.byPlan')}>
       {plans.slice(0, shown).map(({ title, seconds }) => (

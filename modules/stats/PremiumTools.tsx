@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
+import { PremiumChip } from '@/components/ui/ChoiceRow';
 import { ExpandingRow, ListRow } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
 import type { Period } from '@/domain/stats/periods';
@@ -25,7 +26,7 @@ export function PremiumTools({ period }: { period: Period }): ReactElement {
   const [open, setOpen] = useState(false);
   const csv = useExport(exportCsv);
   const pdf = useExport(() => exportPdf(period));
-  const locked = premium ? {} : { end: <Chip icon="lock" tone="amber" label={t('common.premium')} /> };
+  const locked = premium ? {} : { end: <PremiumChip /> };
   const exportProps = ({ busy, start }: typeof csv) => ({
     end: busy ? <Spinner /> : undefined,
     ...locked,
@@ -42,7 +43,9 @@ export function PremiumTools({ period }: { period: Period }): ReactElement {
         onToggle={() => setOpen(requirePremium() && !open)}
         {...locked}
       >
-        <AdvancedCharts lastDay={period.to < today ? period.to : today} />
+        <AfterFirstFrame>
+          <AdvancedCharts lastDay={period.to < today ? period.to : today} />
+        </AfterFirstFrame>
       </ExpandingRow>
       <ListRow
         icon="grid"

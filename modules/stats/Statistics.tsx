@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
 import type { FocusSession } from '@/domain/entities/focus';
 import { type HistoryDay, historyOf } from '@/domain/stats/history';
-import { periodHolds } from '@/domain/stats/periods';
-import { planTitleOf, totalsOf } from '@/domain/stats/totals';
+import { type Period, periodHolds } from '@/domain/stats/periods';
+import { planTitleOf } from '@/domain/stats/totals';
 import { openTab } from '@/hooks/navigation';
 import { useTables } from '@/hooks/useData';
 import { useToday } from '@/stores/clock';
@@ -55,8 +55,9 @@ export function Statistics({ children }: { children: ReactNode }): ReactElement 
   const today = useToday();
   const data = useTables('focusSessions', 'plans');
   const [period, show] = usePeriod();
-  const totals = totalsOf(data, period, today);
-  const items = historyOf(data, period).flatMap((day): Item[] => [day, ...day.sessions]);
+  // The tiles and the chart answer a tap, and what lies under them follows.
+  const detailed = useDeferredValue<Period | null>(period, null);
+  const items = (detailed ? historyOf(data, detailed) : []).flatMap((day): Item[] => [day, ...day.sessions]);
   return (
     <FlatList
       {...bodyProps}
@@ -64,7 +65,8 @@ export function Statistics({ children }: { children: ReactNode }): ReactElement 
       contentContainerStyle={[bodyProps.contentContainerStyle, styles.list]}
       data={items}
       initialNumToRender={4}
-      windowSize={5}
+      maxToRenderPerBatch={6}
+      windowSize={3}
       keyExtractor={(item) => ('id' in item ? item.id : item.day)}
       renderItem={({ item }) => (
         <Stack style={styles.item}>
@@ -78,17 +80,21 @@ export function Statistics({ children }: { children: ReactNode }): ReactElement 
       ListHeaderComponent={
         <Stack gap="lg" style={styles.top}>
           <CurrentTotals data={data} period={period} onShow={show} />
-          <PeriodCard data={data} period={period} totals={totals} onShow={show} />
-          {totals.plans.length > 0 && <PlanTotals totals={totals} />}
-          {items.length === 0 && (
-            <EmptyState icon="clock" title={t('stats.emptyTitle')} line={t('stats.emptyLine')}>
-              {periodHolds(period, today) && (
-                <Button icon="play" label={t('focus.start')} onPress={() => openTab('Focus')} />
+          <PeriodCard data={data} period={period} onShow={show} />
+          {detailed && (
+            <>
+              <PlanTotals data={data} period={detailed} />
+              {items.length === 0 && (
+                <EmptyState icon="clock" title={t('stats.emptyTitle')} line={t('stats.emptyLine')}>
+                  {periodHolds(detailed, today) && (
+                    <Button icon="play" label={t('focus.start')} onPress={() => openTab('Focus')} />
+                  )}
+                </EmptyState>
               )}
-            </EmptyState>
+              <PremiumTools period={detailed} />
+              {children}
+            </>
           )}
-          <PremiumTools period={period} />
-          {children}
         </Stack>
       }
     />

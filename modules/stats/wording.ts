@@ -8,8 +8,13 @@ import type { Format } from '@/services/format';
 export function periodTitle({ unit, from, to }: Period, format: Format, t: TFunction): string {
   if (unit === 'month') return format.date(from, 'month');
   if (unit === 'day') return format.date(from, 'shortWithYear');
-  const style = from.slice(0, 4) === to.slice(0, 4) ? 'short' : 'shortWithYear';
-  return t('calendar.range', { from: format.date(from, style), to: format.date(to, 'shortWithYear') });
+  const year = from.slice(0, 4);
+  const [start, end] = [format.date(from, 'shortWithYear'), format.date(to, 'shortWithYear')];
+  if (!to.startsWith(year)) return t('calendar.range', { from: start, to: end });
+  // One year is written once, on the side where the language puts it.
+  return start.startsWith(year)
+    ? t('calendar.range', { from: start, to: format.date(to, 'short') })
+    : t('calendar.range', { from: format.date(from, 'short'), to: end });
 }
 
 export function periodFigures(period: Period, totals: PeriodTotals, format: Format, t: TFunction): Figure[] {

@@ -2,6 +2,7 @@ import { type ComponentRef, type ReactElement, useEffect, useRef, useState } fro
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, type View } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -90,24 +91,26 @@ export function SessionSummary({ session }: { session: FocusSession }): ReactEle
             <SwitchRow title={t('session.quote')} testID="summary-quote" on={quoted} onChange={setQuoted} />
           )}
         </Card>
-        {counted && (
+        <AfterFirstFrame>
+          {counted && (
+            <Button
+              kind="secondary"
+              icon="share"
+              label={t('session.share')}
+              testID="summary-share"
+              busy={image.busy}
+              onPress={image.start}
+            />
+          )}
+          {counted && <Corrections session={session} />}
           <Button
-            kind="secondary"
-            icon="share"
-            label={t('session.share')}
-            testID="summary-share"
-            busy={image.busy}
-            onPress={image.start}
+            kind="danger"
+            icon="trash-2"
+            label={t('session.delete')}
+            testID="session-delete"
+            onPress={remove}
           />
-        )}
-        {counted && <Corrections session={session} />}
-        <Button
-          kind="danger"
-          icon="trash-2"
-          label={t('session.delete')}
-          testID="session-delete"
-          onPress={remove}
-        />
+        </AfterFirstFrame>
       </ScrollView>
     </>
   );

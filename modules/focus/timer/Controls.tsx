@@ -12,8 +12,9 @@ import { useMainControl } from '../useMainControl';
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch', paddingHorizontal: LAYOUT.gutter, paddingTop: SPACE.md },
-  main: { flex: 2 },
-  end: { flex: 1, paddingHorizontal: SPACE.sm },
+  // Two to one where the words allow it: a longer word takes the room that it needs.
+  main: { flexGrow: 4, flexShrink: 1 },
+  end: { flexGrow: 1, maxWidth: '50%' },
 });
 
 export function Controls(): ReactElement {

@@ -35,7 +35,7 @@ export function SessionCard({ timer }: { timer: Timer }): ReactElement {
       {mode !== 'countup' && (
         <Row wrap style={styles.actions}>
           <Pill
-            icon="plus"
+            icon="clock"
             label={t('timer.extend', { minutes: EXTENSION_MINUTES })}
             disabled={!canExtend(timer)}
             testID="timer-extend"
