@@ -15,7 +15,7 @@ export function LockScreen(): ReactElement {
   const { step, finishStep, cancelStep } = changes;
   return (
     <Screen>
-      <Header back title={t('lock.title')}>
+      <Header back={!step} compact title={t('lock.title')}>
         {step && <IconButton icon="x" label={t('common.cancel')} testID="lock-cancel" onPress={cancelStep} />}
       </Header>
       {!step && <LockSettings changes={changes} />}

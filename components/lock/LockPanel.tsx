@@ -27,7 +27,7 @@ const useStyles = themedStyles((theme) => ({
     borderColor: wash(theme.fill.accent, 0.35),
     backgroundColor: wash(theme.fill.accent),
   },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
 }));
 
 /** One step of setting or passing the lock. It is short and sits at the top, clear of the keyboard. */
@@ -37,7 +37,7 @@ export function LockPanel({ icon, title, line, children }: Props): ReactElement 
   return (
     <ScrollBody scrollEnabled={!held} alwaysBounceVertical={false}>
       <Card style={styles.card}>
-        <Row gap="md">
+        <Row gap="md" wrap>
           <View style={styles.badge}>
             <Icon name={icon} size={20} ink="accent" />
           </View>

@@ -41,7 +41,13 @@ const NO_PANNING = Platform.select({ web: { touchAction: 'none', userSelect: 'no
 const useStyles = themedStyles((theme) => ({
   pad: { width: SIDE, height: SIDE, alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap' },
   surface: { position: 'absolute', inset: 0 },
-  cell: { width: CELL, height: CELL, alignItems: 'center', justifyContent: 'center' },
+  cell: {
+    width: CELL,
+    height: CELL,
+    borderRadius: RADIUS.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   ring: { padding: 18, borderRadius: RADIUS.round, borderWidth: 1, borderColor: theme.border },
   ringOn: { padding: 14, borderColor: theme.fill.accent, backgroundColor: wash(theme.fill.accent) },
   dot: { width: 12, height: 12, borderRadius: RADIUS.round, backgroundColor: theme.ink.muted },
