@@ -114,6 +114,9 @@ const opening = (text: string, count: number): string =>
     .join('')
     .trim();
 
+/** Lines as one, with a dot where no punctuation would keep them apart. */
+const runTogether = (lines: string): string => lines.replace(/([\p{L}\p{N}]) *\n/gu, '$1 · ');
+
 /** What lists need of a memo whose document has passed `documentFault`. */
 export function headOf({ richText, ...fields }: Memo, documentId: string): MemoHead {
   const text = textOf(richText);
@@ -122,7 +125,10 @@ export function headOf({ richText, ...fields }: Memo, documentId: string): MemoH
     ...fields,
     photoUris: [...new Set([...fields.photoUris, ...photosOf(richText)])],
     title: opening(text.slice(0, titleEnd), TITLE_CHARACTERS),
-    excerpt: opening(text.slice(titleEnd + 1), EXCERPT_CHARACTERS),
+    excerpt: opening(
+      runTogether(text.slice(titleEnd + 1, titleEnd + EXCERPT_CHARACTERS * 8)),
+      EXCERPT_CHARACTERS,
+    ),
     documentId,
   };
 }

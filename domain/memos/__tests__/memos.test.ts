@@ -1,8 +1,10 @@
 import { THEMES } from '@/constants/theme';
+import { instantOf, toTimestamp } from '@/domain/dates';
 
+import { currentMemos, groupByDate } from '../browsing';
 import { nameFault } from '../categories';
 import { expiredMemos, unusedPhotos } from '../deleted';
-import { documentFault, isPhotoName, photosOf, withPhotos } from '../document';
+import { documentFault, headOf, isPhotoName, photosOf, withPhotos } from '../document';
 import { HIGHLIGHTS, TEXT_COLOURS } from '../formats';
 import { paperFor, PAPERS } from '../papers';
 import { storedSize } from '../photos';
@@ -37,6 +39,27 @@ test('"Work" and " work " are the same category name', () => {
   expect(nameFault(categories, { id: 'a', name: 'WORK' })).toBeNull();
   expect(nameFault(categories, { id: 'b', name: ' ' })).toBe('required');
   expect(nameFault(categories, { id: 'b', name: 'x'.repeat(31) })).toBe('tooLong');
+});
+
+test('the first line is the title, and the excerpt keeps the others apart', () => {
+  const content = ['Groceries', 'Oat milk', '', 'Ask Mia.', 'Rice'].flatMap((line) => doc(line).content);
+  expect(headOf({ photoUris: [], richText: { type: 'doc', content } }, 'd')).toMatchObject({
+    title: 'Groceries',
+    excerpt: 'Oat milk · Ask Mia. Rice',
+  });
+});
+
+test('the last week is listed by day, and the rest by month', () => {
+  const memos = ['2026-12-31', '2027-01-06', '2027-01-13', '2027-01-07', '2027-01-01'].map((day) => ({
+    updatedAt: toTimestamp(instantOf(day, '00:00')),
+  }));
+  const groups = groupByDate(currentMemos(memos), '2027-01-13');
+  expect(groups.map(({ span, day, memos }) => `${span} ${day} ${memos.length}`)).toEqual([
+    'day 2027-01-13 1',
+    'day 2027-01-07 1',
+    'month 2027-01-01 2',
+    'month 2026-12-01 1',
+  ]);
 });
 
 test('the size limit counts bytes', () => {

@@ -67,6 +67,17 @@ test('photos are scaled and kept by name, until 30 days after their memo is dele
   expect([getData().memos.size(), photos()]).toEqual([0, []]);
 });
 
+test('a web view whose process ended is replaced by one with the same words', async () => {
+  await startMemo();
+  await typeInto('memo-editor', 'abc');
+  const before = screen.getByTestId('memo-editor');
+  await run(
+    screen.UNSAFE_getByProps({ keyboardDismissals: 0, language: 'en' }).props.dom.onRenderProcessGone,
+  );
+  expect(screen.getByTestId('memo-editor') === before).toBe(false);
+  expect(screen.getByTestId('memo-editor').props.value).toBe('abc');
+});
+
 test('a document that cannot be read opens no editor', async () => {
   await seed({ put: { memos: [headOf(aMemo('m'), 'd')] } }, { d: '{"type":"do' });
   await launchApp('/memo/m');

@@ -83,6 +83,7 @@ export function MemoBrowser({ children }: { children: ReactNode }): ReactElement
           placeholder={t('memos.search')}
           testID="memo-search"
           inputMode="search"
+          enterKeyHint="search"
           autoCorrect={false}
           clearButtonMode="always"
           value={query}

@@ -24,9 +24,9 @@ import { StoredPhoto } from '../StoredPhoto';
 type Props = { memo: MemoHead; under: 'day' | 'month' | 'category' };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.lg },
-  facts: { marginTop: SPACE.xs },
-  thumbnail: { width: 68, height: 68 },
+  card: { gap: SPACE.sm, padding: SPACE.lg },
+  top: { alignItems: 'flex-start' },
+  thumbnail: { width: 64, height: 64 },
 });
 
 export function MemoCard({ memo, under }: Props): ReactElement {
@@ -45,28 +45,30 @@ export function MemoCard({ memo, under }: Props): ReactElement {
       style={[card.surface, styles.card, { backgroundColor: tint }]}
       onPress={() => navigate('MemoEditor', { memoId: memo.id })}
     >
-      <Stack gap="xs" grow>
-        <Text preset="strong" ink={memo.title ? 'text' : 'muted'} numberOfLines={memo.excerpt ? 1 : 2}>
-          {memo.title || t('memos.untitled')}
-        </Text>
-        {memo.excerpt ? (
-          <Text preset="small" ink="muted" numberOfLines={2}>
-            {memo.excerpt}
+      <Row gap="md" style={styles.top}>
+        <Stack gap="xs" grow>
+          <Text preset="strong" ink={memo.title ? 'text' : 'muted'} numberOfLines={2}>
+            {memo.title || t('memos.untitled')}
           </Text>
-        ) : null}
-        <Row gap="xs" wrap style={styles.facts}>
-          {under === 'day' ? (
-            <Chip icon="clock" label={format.time(localTime(changed))} />
-          ) : (
-            <Chip icon="calendar" label={format.relativeDay(localDay(changed), today)} />
-          )}
-          {category && under !== 'category' && <Chip tone="accent" icon="folder" label={category.name} />}
-          {memo.photoUris.length > 1 && (
-            <Chip icon="image" label={t('memos.photos', { count: memo.photoUris.length })} />
-          )}
-        </Row>
-      </Stack>
-      {photo ? <StoredPhoto key={photo} name={photo} fit="cover" style={styles.thumbnail} /> : null}
+          {memo.excerpt ? (
+            <Text preset="small" ink="muted" numberOfLines={2}>
+              {memo.excerpt}
+            </Text>
+          ) : null}
+        </Stack>
+        {photo ? <StoredPhoto key={photo} name={photo} fit="cover" style={styles.thumbnail} /> : null}
+      </Row>
+      <Row gap="xs" wrap>
+        {under === 'day' ? (
+          <Chip icon="clock" label={format.time(localTime(changed))} />
+        ) : (
+          <Chip icon="calendar" label={format.relativeDay(localDay(changed), today)} />
+        )}
+        {category && under !== 'category' && <Chip tone="accent" icon="folder" label={category.name} />}
+        {memo.photoUris.length > 1 && (
+          <Chip icon="image" label={t('memos.photos', { count: memo.photoUris.length })} />
+        )}
+      </Row>
     </Touchable>
   );
 }

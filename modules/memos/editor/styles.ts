@@ -68,7 +68,7 @@ const TOOLBAR = `
 .memo-ink { display: block; width: 18px; line-height: 18px; border-bottom: 3px solid; }
 .memo-swatch { display: grid; place-items: center; width: 26px; height: 26px; border-radius: 50%; color: var(--text); font-size: 14px; }
 .memo-swatch[data-colour] { background: currentColor; }
-.memo-fonts .memo-tool { font-size: 14px; overflow-wrap: anywhere; }
+.memo-fonts .memo-tool { flex: auto; font-size: 14px; overflow-wrap: anywhere; }
 .memo-dividers { flex-wrap: wrap; }
 .memo-dividers .memo-tool { flex-basis: 33%; place-items: center stretch; padding: 0 ${SPACE.sm}px; }
 .memo-dividers [data-divider] { height: 24px; }

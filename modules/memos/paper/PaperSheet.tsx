@@ -21,7 +21,7 @@ type Fields = { paperId: string; softness: number };
 type Props = Fields & { onChange: (fields: Partial<Fields>) => void; onClose: () => void };
 
 const useStyles = themedStyles((theme) => ({
-  papers: { alignItems: 'flex-start' },
+  papers: { alignItems: 'flex-start', marginBottom: SPACE.xs },
   choice: { flexGrow: 1, flexBasis: 48, gap: SPACE.xs },
   wide: { flexBasis: '30%' },
   swatch: {
