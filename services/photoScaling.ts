@@ -1,13 +1,21 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { PHOTO_QUALITY, storedSize } from '@/domain/memos/photos';
 
 export type ScaledPhoto = { uri: string; extension: 'jpg' | 'png'; discard(): void };
 
+function removePickersCopy(uri: string): void {
+  try {
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+  } catch {
+    // The system clears the cache in its own time.
+  }
+}
+
 /**
  * A temporary copy, drawn afresh: upright, scaled down, and with none of the original's metadata, such as where
- * it was taken. Rejects where the file is no image.
+ * it was taken. The picker's copy, which has all that, is deleted. Rejects where the file is no image.
  */
 export async function scalePhoto(uri: string, mimeType: string | undefined): Promise<ScaledPhoto> {
   const context = ImageManipulator.manipulate(uri);
@@ -28,5 +36,6 @@ export async function scalePhoto(uri: string, mimeType: string | undefined): Pro
   } finally {
     // Ten decoded photos left to the garbage collector can exhaust a phone's memory.
     for (const object of held) object.release();
+    removePickersCopy(uri);
   }
 }

@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 
 import { playChime } from '../chime';
 import { createFormat } from '../format';
+import { scalePhoto } from '../photoScaling';
 import { startLoop } from '../soundLoop';
 
 const { players, audioLog, audioSession } = jest.requireMock('expo-audio');
@@ -55,4 +56,14 @@ test.each([
   });
   expect(createFormat(locale, hour12).time('12:30')).toMatch(expected);
   hermes.mockRestore();
+});
+
+test('scaling deletes the picker’s copy of a photo, whether or not it can be read, and no other file', async () => {
+  const { disk } = jest.requireMock('expo-file-system');
+  const sources = { 'cache/picked': '4000x3000', 'cache/broken': 'text', 'document/own': '30x40' };
+  for (const [path, content] of Object.entries(sources)) {
+    disk.files.set(`file:///${path}`, Buffer.from(content));
+    await scalePhoto(`file:///${path}`, 'image/jpeg').catch(() => null);
+  }
+  expect(Object.keys(sources).filter((path) => disk.files.has(`file:///${path}`))).toEqual(['document/own']);
 });
