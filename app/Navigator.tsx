@@ -46,6 +46,13 @@ const ABOVE_TABS = (
   ] as const
 ).map((name) => <Stack.Screen key={name} name={name} component={screenFor(name)} />);
 
+const STACK_OPTIONS = {
+  headerShown: false,
+  orientation: 'portrait_up',
+  // From iOS 26 a swipe anywhere goes back, which would take a row's swipe and the lock's pattern.
+  fullScreenGestureEnabled: false,
+} as const;
+
 const guarded = ({ children }: { children: ReactElement }): ReactElement => (
   <CrashBoundary>{children}</CrashBoundary>
 );
@@ -65,10 +72,7 @@ function Tabs(): ReactElement {
 
 export function Navigator(): ReactElement {
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false, orientation: 'portrait_up' }}
-      screenLayout={guarded}
-    >
+    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guarded}>
       <Stack.Screen name="Tabs" component={Tabs} />
       {ABOVE_TABS}
     </Stack.Navigator>

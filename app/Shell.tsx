@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { returnFocus } from '@/components/ui/returnFocus';
 import { navigationRef } from '@/hooks/navigation';
 import { useTheme } from '@/hooks/useTheme';
 import { StorageNotices } from '@/modules/backup/StorageNotices';
@@ -34,6 +35,7 @@ export function Shell(): ReactElement {
       linking={LINKS}
       theme={{ ...base, colors: { ...base.colors, background: theme.canvas } }}
       documentTitle={{ formatter: () => t('common.appName') }}
+      onStateChange={returnFocus}
       onReady={() => setReady(true)}
     >
       <StorageNotices />

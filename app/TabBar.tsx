@@ -3,7 +3,7 @@ import { CommonActions } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LayoutAnimation, Platform, View, type ViewStyle } from 'react-native';
+import { LayoutAnimation, Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -70,7 +70,7 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS.round,
     overflow: 'hidden',
   },
-  selected: { flexGrow: 2.4, backgroundColor: theme.fill.accent },
+  selected: { flexGrow: 2.4, paddingHorizontal: SPACE.xs, backgroundColor: theme.fill.accent },
   label: { flexShrink: 1 },
 }));
 
@@ -80,6 +80,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { tabBar } = useClearance();
   const reduced = useReducedMotion();
+  // Beside four other tabs, a narrow window has room for the icon or a long label, not both.
+  const roomy = useWindowDimensions().width >= 360;
   const open = (name: string): void => {
     if (!reduced && Platform.OS !== 'web') {
       LayoutAnimation.configureNext({ duration: WIDEN_MS, update: { type: 'easeInEaseOut' } });
@@ -106,7 +108,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
                   style={[styles.tab, !reduced && WEB_WIDENING, selected && styles.selected]}
                   onPress={() => open(name)}
                 >
-                  <Icon name={ICONS[name]} size={20} ink={selected ? 'onFill' : 'muted'} />
+                  {(roomy || !selected) && (
+                    <Icon name={ICONS[name]} size={20} ink={selected ? 'onFill' : 'muted'} />
+                  )}
                   {selected && (
                     <Text
                       preset="label"

@@ -15,6 +15,7 @@
       }
       html {
         background: #fafafa;
+        color-scheme: light dark;
         font-synthesis-weight: none;
       }
       body {
@@ -23,6 +24,21 @@
       }
       #root {
         display: flex;
+      }
+      :where(:focus-visible:not([contenteditable])) {
+        outline: 2px solid CanvasText;
+        outline-offset: -2px;
+      }
+      [data-press]:active {
+        scale: 0.97;
+        opacity: 0.85;
+      }
+      input[type='range']::-webkit-slider-thumb {
+        appearance: none;
+        width: 20px;
+        height: 20px;
+        border-radius: 50%;
+        background: currentColor;
       }
       @media (prefers-color-scheme: dark) {
         html {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LAYOUT, RADIUS, SPACE } from '@/constants/spacing';
@@ -7,6 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -15,6 +17,7 @@ type Props = {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  onClose?: () => void;
   testID?: string;
 };
 
@@ -35,8 +38,10 @@ export function Banner({
   tone = 'amber',
   icon = 'alert-circle',
   action,
+  onClose,
   testID,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   const colour = useTheme().fill[tone];
   return (
     <Row
@@ -49,6 +54,9 @@ export function Banner({
         {message}
       </Text>
       {action && <Button kind="plain" small style={styles.action} {...action} />}
+      {onClose && (
+        <IconButton bare icon="x" label={t('common.close')} testID="banner-close" onPress={onClose} />
+      )}
     </Row>
   );
 }

@@ -15,6 +15,6 @@ export function PremiumChip(): ReactElement {
 
 /** One choice in a list of them. */
 export function ChoiceRow({ selected, locked, ...props }: Props): ReactElement {
-  const mark = selected ? <Icon name="check" ink="accent" /> : null;
+  const mark = <Icon name={selected ? 'check-circle' : 'circle'} ink={selected ? 'accent' : 'muted'} />;
   return <ListRow role="radio" aria-checked={selected} end={locked ? <PremiumChip /> : mark} {...props} />;
 }

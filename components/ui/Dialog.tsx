@@ -1,11 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/spacing';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { useShowing } from '@/hooks/useShowing';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 type Props = {
@@ -36,19 +40,18 @@ const useStyles = themedStyles((theme) => ({
 }));
 
 /** Open while it is mounted. For a plain question, call `ask` or `confirm` instead. */
-export function Dialog({ title, message, cancelLabel, onCancel, children }: Props): ReactElement {
+export function Dialog({ title, message, cancelLabel, onCancel, children }: Props): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
+  if (!useShowing()) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={ANY_ORIENTATION}
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <Overlay topmost label={title} onClose={onCancel}>
+      <View
+        testID="dialog"
+        style={[styles.scrim, { paddingTop: top, paddingBottom: Math.max(bottom, keyboard) }]}
+      >
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
           <View style={styles.dialog}>
             <View style={styles.texts}>
@@ -66,7 +69,7 @@ export function Dialog({ title, message, cancelLabel, onCancel, children }: Prop
             />
           </View>
         </ScrollView>
-      </KeyboardAvoidingView>
-    </Modal>
+      </View>
+    </Overlay>
   );
 }

@@ -28,9 +28,19 @@ const useStyles = themedStyles((theme) => ({
     alignItems: 'center',
     gap: SPACE.md,
     paddingVertical: SPACE.xs,
+    // The row has no padding at its sides for the focus ring to lie on.
+    outlineOffset: 2,
   },
   texts: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 1, maxWidth: '55%', textAlign: 'right' },
+  // A value with no room beside its title goes under it.
+  pair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
+  shrink: { flexShrink: 1 },
   panel: { paddingBottom: SPACE.sm },
   track: { width: 48, padding: 3, borderRadius: RADIUS.round, backgroundColor: wash(theme.ink.muted, 0.5) },
   trackOn: { backgroundColor: theme.fill.accent },
@@ -40,22 +50,31 @@ const useStyles = themedStyles((theme) => ({
 /** A bold title over a muted line, with an accent icon before it and a value after. */
 export function ListRow({ title, line, value, icon, end, onPress, ...props }: Props): ReactElement {
   const styles = useStyles();
+  const heading = (
+    <Text preset="strong" style={styles.shrink}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} ink="accent" />}
       <View style={styles.texts}>
-        <Text preset="strong">{title}</Text>
+        {value ? (
+          <View style={styles.pair}>
+            {heading}
+            <Text preset="small" ink="muted" style={styles.shrink}>
+              {value}
+            </Text>
+          </View>
+        ) : (
+          heading
+        )}
         {line ? (
           <Text preset="small" ink="muted">
             {line}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text preset="small" ink="muted" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {end === undefined && onPress ? <Icon name="chevron-right" ink="muted" /> : end}
     </>
   );

@@ -25,6 +25,7 @@ export function ProgressBar({
   const percent = Math.round(100 * Math.min(1, share || 0));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

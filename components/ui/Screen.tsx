@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LAYOUT, SPACE } from '@/constants/spacing';
 import { useClearance } from '@/hooks/useClearance';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Glow } from './Glow';
@@ -19,15 +20,17 @@ const useStyles = themedStyles((theme) => ({
 export function Screen({ children, testID }: { children: ReactNode; testID?: string }): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
   return (
     <View
       testID={testID}
-      style={[styles.canvas, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      style={[
+        styles.canvas,
+        { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: keyboard },
+      ]}
     >
       <Glow />
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <View style={styles.fill}>{children}</View>
-      </KeyboardAvoidingView>
+      <View style={styles.column}>{children}</View>
     </View>
   );
 }

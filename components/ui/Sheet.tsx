@@ -1,20 +1,21 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LAYOUT, RADIUS, SPACE } from '@/constants/spacing';
 import { wash } from '@/constants/theme';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useShowing } from '@/hooks/useShowing';
 import { themedStyles } from '@/hooks/useTheme';
 
-import { ANY_ORIENTATION } from './Dialog';
-import { DialogHost } from './DialogHost';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { RaisedToast } from './ToastHost';
 
 type Props = { title: string; onClose: () => void; children: ReactNode; testID?: string };
 
@@ -38,6 +39,12 @@ const useStyles = themedStyles((theme) => ({
   title: { flex: 1 },
 }));
 
+/** Unlike a Pressable, this cannot take the focus that a browser gives to the first thing in a sheet. */
+const onTap = (action: () => void): object =>
+  Platform.OS === 'web'
+    ? { onClick: action }
+    : { onStartShouldSetResponder: () => true, onResponderRelease: action };
+
 function Grip(): ReactElement {
   return <View style={useStyles().grip} />;
 }
@@ -48,39 +55,43 @@ export function Sheet({ title, onClose, children, testID }: Props): ReactElement
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const keyboard = useKeyboardHeight();
+  // An owner may answer a swipe with another page of the sheet, which then has to rise again.
+  const [swipes, setSwipes] = useState(0);
+  const swiped = (): void => {
+    setSwipes(swipes + 1);
+    onClose();
+  };
   if (!useShowing()) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={ANY_ORIENTATION}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <Overlay label={title} onClose={onClose}>
+      <View
+        style={[
+          styles.scrim,
+          { paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: keyboard },
+        ]}
+      >
         <GestureHandlerRootView style={styles.column}>
-          <Pressable
-            accessible={false}
-            focusable={false}
-            tabIndex={-1}
-            style={StyleSheet.absoluteFill}
-            onPress={onClose}
-          />
+          <View style={StyleSheet.absoluteFill} {...onTap(onClose)} />
           <BottomSheet
+            key={swipes}
             enablePanDownToClose
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
             topInset={insets.top}
-            maxDynamicContentSize={height * 0.85}
+            // The library does not hold this within its container, so the sheet's head would leave the window.
+            maxDynamicContentSize={Math.min(height * 0.85, height - keyboard - insets.top)}
             backgroundComponent={null}
             handleComponent={Grip}
             style={styles.sheet}
-            onClose={onClose}
+            onClose={swiped}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View testID={testID} style={[styles.content, { paddingBottom: insets.bottom + SPACE.xl }]}>
+              <View
+                testID={testID}
+                style={[styles.content, { paddingBottom: (keyboard ? 0 : insets.bottom) + SPACE.xl }]}
+              >
                 <Row>
                   <Text preset="heading" role="heading" style={styles.title}>
                     {title}
@@ -92,8 +103,8 @@ export function Sheet({ title, onClose, children, testID }: Props): ReactElement
             </BottomSheetScrollView>
           </BottomSheet>
         </GestureHandlerRootView>
-      </KeyboardAvoidingView>
-      <DialogHost />
-    </Modal>
+      </View>
+      <RaisedToast />
+    </Overlay>
   );
 }

@@ -8,6 +8,7 @@ import { themedStyles, useTheme } from '@/hooks/useTheme';
 
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useClearOfKeyboard } from './useClearOfKeyboard';
 
 export type TextFieldProps = TextInputProps & {
   label: string;
@@ -69,8 +70,9 @@ export function TextField({
   const styles = useStyles();
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
+  const clear = useClearOfKeyboard(focused);
   return (
-    <Stack gap="xs" grow={grow}>
+    <Stack gap="xs" grow={grow} {...clear}>
       {!hideLabel && (
         <Text preset="label" ink="muted">
           {label}

@@ -1,10 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import {
-  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
 
@@ -12,13 +12,13 @@ import { type Haptic, haptic } from '@/services/haptics';
 
 import { type Anchor, anchorRef } from './anchors';
 
-export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
-  onPress: () => void;
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
-  feel?: Haptic | null;
-  anchor?: Anchor;
-};
+export type TouchableProps = Omit<ViewProps, 'style'> &
+  Pick<PressableProps, 'disabled' | 'onPressIn'> & {
+    onPress: () => void;
+    style?: StyleProp<ViewStyle>;
+    feel?: Haptic | null;
+    anchor?: Anchor;
+  };
 
 const styles = StyleSheet.create({
   pressed: { transform: [{ scale: 0.97 }], opacity: 0.85 },
@@ -33,20 +33,8 @@ export function Touchable({
   anchor,
   ...props
 }: TouchableProps): ReactElement {
-  // Browsers press a button on Space, but leave that to the page for a checkbox, radio, switch or tab.
-  const keyboard = Platform.OS === 'web' &&
-    props.role &&
-    props.role !== 'button' &&
-    !props.disabled && {
-      onKeyDown: (event: KeyboardEvent): void => {
-        if (event.key !== ' ') return;
-        event.preventDefault();
-        if (!event.repeat) onPress();
-      },
-    };
   return (
     <Pressable
-      {...keyboard}
       ref={anchor && anchorRef(anchor)}
       role="button"
       onPress={() => {

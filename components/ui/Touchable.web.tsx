@@ -1,0 +1,55 @@
+import type { KeyboardEvent, PointerEvent, ReactElement } from 'react';
+import { type GestureResponderEvent, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+
+import { anchorRef } from './anchors';
+import type { TouchableProps } from './Touchable';
+
+const styles = StyleSheet.create({
+  enabled: { cursor: 'pointer', touchAction: 'manipulation' } as ViewStyle,
+  disabled: { opacity: 0.45 },
+});
+
+/** public/index.html draws the press and the focus ring, so that neither costs a render as in Pressable. */
+const PRESSABLE = { press: '' };
+
+export function Touchable({
+  onPress,
+  onPressIn,
+  style,
+  feel: _feel,
+  anchor,
+  role = 'button',
+  disabled,
+  ...props
+}: TouchableProps): ReactElement {
+  const handlers = !disabled && {
+    dataSet: PRESSABLE,
+    onClick: (event: Event): void => {
+      event.stopPropagation();
+      onPress();
+    },
+    onPointerDown:
+      onPressIn &&
+      ((event: PointerEvent): void => {
+        const locationX = event.clientX - event.currentTarget.getBoundingClientRect().left;
+        onPressIn({ nativeEvent: { locationX } } as GestureResponderEvent);
+      }),
+    // A browser presses a button by key, and leaves every other role to the page.
+    onKeyDown: (event: KeyboardEvent): void => {
+      if (role === 'button' || (event.key !== ' ' && event.key !== 'Enter')) return;
+      event.preventDefault();
+      if (!event.repeat) onPress();
+    },
+  };
+  return (
+    <View
+      ref={anchor && anchorRef(anchor)}
+      role={role}
+      tabIndex={disabled ? -1 : 0}
+      aria-disabled={disabled ?? undefined}
+      style={[style, disabled ? styles.disabled : styles.enabled]}
+      {...(handlers as ViewProps)}
+      {...(props as ViewProps)}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+/** A phone's system puts focus back by itself. */
+export function returnFocus(): void {}
