@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCardStyles } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Stack';
@@ -21,8 +21,8 @@ const ROWS = 3;
 const styles = StyleSheet.create({
   previews: { alignItems: 'stretch' },
   tile: { padding: SPACE.md, gap: SPACE.xs, justifyContent: 'space-between' },
-  today: { minHeight: 140, flexGrow: 3, flexBasis: 200 },
-  counter: { flexGrow: 1, flexBasis: 120 },
+  today: { minHeight: 140, flexGrow: 3, flexShrink: 1 },
+  counter: { flexGrow: 1 },
   grow: { flex: 1 },
   mark: { minWidth: 14 },
 });
@@ -32,6 +32,8 @@ export function WidgetPreviews(): ReactElement {
   const { t } = useTranslation();
   const data = useTables('plans', 'repeatRules', 'checkIns', 'overrides', 'focusSessions', 'counters');
   const { today, counter } = widgetContentOn(data, useToday(), widgetWording(t, useFormat()));
+  // With large text the two no longer fit side by side.
+  const { fontScale } = useWindowDimensions();
   const palette = WIDGET_PALETTES[useWidgetStyle()][useTheme().scheme];
   const tile = [useCardStyles().surface, styles.tile, { backgroundColor: palette.background }];
   const [text, muted, accent] = [
@@ -41,7 +43,7 @@ export function WidgetPreviews(): ReactElement {
   ];
   return (
     <Row wrap role="group" aria-label={t('widgets.preview')} style={styles.previews}>
-      <View testID="widget-today" style={[tile, styles.today]}>
+      <View testID="widget-today" style={[tile, styles.today, { flexBasis: 200 * fontScale }]}>
         <Stack gap="xs">
           <Row>
             <Text preset="label" style={[accent, styles.grow]}>
@@ -74,7 +76,7 @@ export function WidgetPreviews(): ReactElement {
           {today.focus}
         </Text>
       </View>
-      <View testID="widget-counter" style={[tile, styles.counter]}>
+      <View testID="widget-counter" style={[tile, styles.counter, { flexBasis: 120 * fontScale }]}>
         <Stack gap="xs">
           {counter.heading ? (
             <Text preset="caption" style={muted}>

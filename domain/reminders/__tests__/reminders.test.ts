@@ -1,5 +1,3 @@
-import { runInThisContext } from 'node:vm';
-
 import fc from 'fast-check';
 
 import { applyChange } from '@/domain/data/change';
@@ -7,6 +5,7 @@ import { addDays, instantOf, localDay, localTime, MINUTE, toTimestamp } from '@/
 import { withCheckIn } from '@/domain/plans/checkIns';
 import { findOccurrence, occurrencesBetween } from '@/domain/plans/occurrences';
 import { aCheckIn, aPlan, aSeries, dataWith, testId } from '@/testing/records';
+import { inZone } from '@/testing/zones';
 
 import { standingOccurrence, upcomingReminders } from '../reminders';
 import { withSnooze } from '../snooze';
@@ -27,18 +26,6 @@ const anOverride = (planId, occurrenceDate, details = {}, state = 'active') => (
   details,
   doneStepIds: [],
 });
-
-/** Jest gives tests a copy of `process`, whose TZ moves no clock. */
-function inZone(zone, look) {
-  const { env } = runInThisContext('process');
-  const home = env.TZ;
-  env.TZ = zone;
-  try {
-    return look();
-  } finally {
-    env.TZ = home;
-  }
-}
 
 test('daily at 09:00 follows the wall clock across the change to summer time', () => {
   const data = dataWith(daily({ reminders: [0] }));
