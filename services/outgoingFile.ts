@@ -9,16 +9,21 @@ export type FileLabel = { name: string; mimeType: string };
 /** A file on its way out of the app. `blob` is there on the web only. */
 export type OutgoingFile = FileLabel & { uri: string; blob?: Blob };
 
-/** Gives a file its text, one piece after another. */
-export type FileContent = (write: (piece: string) => void) => Promise<void> | void;
+/** Gives a file its text, awaiting one piece after another. It may be asked to begin again. */
+export type FileContent = (write: (piece: string) => Promise<void> | void) => Promise<void> | void;
 
 // Another app may still be reading a shared file when the sheet closes, so only a later launch clears it away.
 const LAUNCH = newId();
 
+const outgoing = (): Directory => new Directory(Paths.cache, 'outgoing');
+
+/** Removes the files that earlier launches shared. */
+export async function clearOutgoingFiles(): Promise<void> {
+  if (outgoing().exists) for (const old of outgoing().list()) if (old.name !== LAUNCH) old.delete();
+}
+
 function newFolder(): Directory {
-  const outgoing = new Directory(Paths.cache, 'outgoing');
-  if (outgoing.exists) for (const old of outgoing.list()) if (old.name !== LAUNCH) old.delete();
-  const folder = new Directory(outgoing, LAUNCH, newId());
+  const folder = new Directory(outgoing(), LAUNCH, newId());
   folder.create({ intermediates: true });
   return folder;
 }

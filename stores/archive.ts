@@ -14,6 +14,7 @@ import { type OutgoingFile, writeOutgoingFile } from '@/services/outgoingFile';
 import { readPhotoBase64, writePhotoBase64 } from '@/services/photoFiles';
 import type { Dataset } from '@/services/storage/dataset';
 import { keyValue } from '@/services/storage/keyValue';
+import { loggedOf } from '@/services/storage/page';
 
 import { getData, getDevice, getStorage, loadHistory, showDataset, showSetAside } from './data';
 import { endTimer } from './timer';
@@ -53,7 +54,7 @@ export async function writeBackupFile(onProgress?: OnProgress): Promise<BackupFi
         readDocument,
         readPhoto: (name) => readPhotoBase64(dataset.id, name).catch(() => null),
         async write(piece, share) {
-          write(piece);
+          await write(piece);
           onProgress?.(share);
           await breathe();
         },
@@ -106,7 +107,6 @@ export async function adoptArchive(
 /** Swaps the current data with the dataset that it replaced. */
 export async function adoptPrevious(dataset: Dataset): Promise<void> {
   const change = keptSettings(settingsOf(dataset.data));
-  dataset.apply(change);
-  getStorage().writer.saveChange(dataset.log, change);
+  getStorage().writer.saveChange(dataset.log, loggedOf(change, dataset.apply(change)));
   await switchTo(dataset);
 }

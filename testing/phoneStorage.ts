@@ -11,6 +11,9 @@ const freshPhone = () => ({
   capacity: CAPACITY_BYTES,
   /** Keys that fail to load. */
   unreadable: new Set<string>(),
+  /** As on iOS, whose cache takes a value before the disk has refused it. */
+  readsFailedWrites: false,
+  cache: new Map<string, string | null>(),
   /** Every row that was stored. */
   written: [] as { key: string; bytes: number }[],
   /** Called before each write or removal of a row or a file. It may throw. */
@@ -26,6 +29,7 @@ export const usedBytes = () =>
   [...phone.values.values()].reduce((sum, text) => sum + Buffer.byteLength(text), 0);
 
 function store(key: string, text: string | null) {
+  if (phone.readsFailedWrites) phone.cache.set(key, text);
   phone.beforeWrite(key);
   if (text === null) phone.values.delete(key);
   else {
@@ -47,7 +51,7 @@ async function storeEach(rows: [string, string | null][]) {
 const standIn = {
   getAllKeys: async () => [...phone.values.keys()].reverse(),
   async getItem(key: string) {
-    const text = phone.values.get(key) ?? null;
+    const text = phone.cache.get(key) ?? phone.values.get(key) ?? null;
     if (phone.unreadable.has(key)) throw new Error('disk I/O error');
     if (Buffer.byteLength(text ?? '') > ROW_BYTES) throw new Error('Row too big to fit into CursorWindow');
     return text;

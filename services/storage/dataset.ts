@@ -20,6 +20,7 @@ import { newId } from '@/services/ids';
 import { writeChunks } from './chunks';
 import type { Row } from './keyValue';
 import { Log } from './log';
+import { pageSchema, withNotes } from './page';
 import { mendPointer, movePointer, pointerKeys, pointerRows, readPointer } from './pointers';
 import { ownerOf, readValue, StorageClosed } from './values';
 
@@ -76,15 +77,17 @@ export class Dataset {
     const index = await readPointer(indexKey(id), indexSchema);
     if (!index) throw new StorageClosed('unreadable');
     const dataset = new Dataset(id, index, storedKeys);
-    const readAll = (keys: readonly string[]): Promise<(Change | null)[]> =>
-      Promise.all(keys.map((key) => readValue(key, changeSchema)));
-    const [start, pages] = await Promise.all([readAll(index.start), readAll(dataset.log.storedPages)]);
+    const [start, pages] = await Promise.all([
+      Promise.all(index.start.map((key) => readValue(key, changeSchema))),
+      Promise.all(dataset.log.storedPages.map((key) => readValue(key, pageSchema))),
+    ]);
     for (const entry of start.flatMap((chunk) => entriesOf(chunk ?? {}))) applyEntry(dataset.data, entry);
-    dataset.log.storedPages.forEach((key, position) => {
+    for (const [position, key] of dataset.log.storedPages.entries()) {
       const page = pages[position];
-      if (page) dataset.apply(page);
+      if (page?.sameNotes.some((planId) => !dataset.data.plans.get(planId))) await dataset.loadHistory();
+      if (page) dataset.apply(withNotes(page, dataset.data));
       else dataset.setAside.add(key);
-    });
+    }
     dataset.startDamaged = start.includes(null);
     if (dataset.startDamaged) await dataset.loadHistory();
     return dataset;

@@ -1,6 +1,5 @@
-import { type Change, mergeChanges } from '@/domain/data/change';
-
 import type { Row } from './keyValue';
+import { type Logged, mergeLogged, pageText } from './page';
 import { ownerOf, rowsOf } from './values';
 
 /** At three bytes a character, rewriting a page still stays under 16 KB. */
@@ -11,7 +10,7 @@ export class Log {
   /** The pages that were there at opening, in order. */
   readonly storedPages: readonly string[];
   private next: number;
-  private open: { key: string; change: Change } | null = null;
+  private open: { key: string; page: Logged; length: number } | null = null;
 
   constructor(
     private readonly prefix: string,
@@ -36,18 +35,19 @@ export class Log {
   }
 
   /** The rows that add a change. Where they fail to be stored, `seal` before the next try. */
-  append(change: Change): Row[] {
+  append(change: Logged): Row[] {
     if (this.open) {
-      const page = mergeChanges([this.open.change, change]);
-      const text = JSON.stringify(page);
+      const page = mergeLogged([this.open.page, change]);
+      // Where a value becomes short, iOS deletes its file before it has stored the new text.
+      const text = pageText(page).padEnd(this.open.length);
       if (text.length <= PAGE_CHARACTERS) {
-        this.open.change = page;
+        this.open = { ...this.open, page, length: text.length };
         return [[this.open.key, text]];
       }
     }
     const key = this.prefix + String(this.next++).padStart(8, '0');
-    const text = JSON.stringify(change);
-    this.open = text.length < PAGE_CHARACTERS ? { key, change } : null;
+    const text = pageText(change);
+    this.open = text.length < PAGE_CHARACTERS ? { key, page: change, length: text.length } : null;
     return rowsOf(key, text);
   }
 

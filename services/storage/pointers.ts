@@ -14,11 +14,15 @@ export async function readPointer<T>(key: string, schema: z.ZodType<T>): Promise
   return (await readValue(first, schema)) ?? readValue(copy, schema);
 }
 
+/** Pointers whose last write failed. iOS reads such a write back from memory, so reading does not show it stored. */
+const doubtful = new Set<string>();
+
 /** Rejects only where the pointer has not moved. */
 export async function movePointer(key: string, value: unknown): Promise<void> {
   try {
     await keyValue.write(pointerRows(key, value));
   } catch (error) {
+    doubtful.add(key);
     if ((await readText(key)) !== JSON.stringify(value)) throw error;
   }
 }
@@ -27,6 +31,9 @@ export async function movePointer(key: string, value: unknown): Promise<void> {
 export async function mendPointer(key: string, value: unknown): Promise<void> {
   const rows = pointerRows(key, value);
   const stored = await Promise.all(rows.map(([each]) => readText(each).catch(() => null)));
-  const stale = rows.filter(([, text], position) => stored[position] !== text);
-  if (stale.length > 0) await keyValue.write(stale);
+  const stale = rows.filter(([, text], position) => doubtful.has(key) || stored[position] !== text);
+  if (stale.length === 0) return;
+  doubtful.add(key);
+  await keyValue.write(stale);
+  doubtful.delete(key);
 }

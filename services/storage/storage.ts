@@ -1,9 +1,11 @@
 import type { Change } from '@/domain/data/change';
 import { type Day, localDay, MINUTE } from '@/domain/dates';
+import { clearOutgoingFiles } from '@/services/outgoingFile';
 import { listPhotoFolders, removePhotoFolder } from '@/services/photoFiles';
 
 import { Dataset, datasetIdOf } from './dataset';
 import { keyValue } from './keyValue';
+import { loggedOf } from './page';
 import { mendRoot, moveRoot, type Opened, type Root } from './root';
 import { readText } from './values';
 import { Writer } from './writer';
@@ -54,7 +56,7 @@ export class Storage {
       }
     }
     for (const [id, text] of Object.entries(documents)) writer.saveValue(dataset.documentKey(id), text);
-    writer.saveChange(dataset.log, change);
+    writer.saveChange(dataset.log, loggedOf(change, undo));
     return undo;
   }
 
@@ -101,6 +103,8 @@ export class Storage {
     return this.inTurn(async () => {
       const { dataset } = this;
       await dataset.loadHistory();
+      // First, because it may free the room that a failing write needs.
+      await clearOutgoingFiles().catch(() => undefined);
       await this.whenStored(async () => {
         if (dataset.isCheckpointDue(today())) await dataset.checkpoint(today());
       }).catch(() => undefined);

@@ -1,7 +1,6 @@
-import { type Change, mergeChanges } from '@/domain/data/change';
-
 import { keyValue, type Row } from './keyValue';
 import type { Log } from './log';
+import { type Logged, mergeLogged } from './page';
 import { discardParts } from './values';
 
 const RETRY_MS = 3_000;
@@ -13,7 +12,7 @@ const RETRY_MS = 3_000;
 export class Writer {
   /** Whole values (documents, device values). They are written before the changes that name them. */
   private readonly values = new Map<string, string>();
-  private readonly changes = new Set<{ log: Log; change: Change }>();
+  private readonly changes = new Set<{ log: Log; change: Logged }>();
   private latest = Promise.resolve(true);
   private scheduled = false;
   private writing = 0;
@@ -25,7 +24,7 @@ export class Writer {
     return this.values.size + this.changes.size + this.writing === 0;
   }
 
-  saveChange(log: Log, change: Change): void {
+  saveChange(log: Log, change: Logged): void {
     this.changes.add({ log, change });
     this.schedule();
   }
@@ -65,7 +64,7 @@ export class Writer {
     const changes = [...this.changes];
     const logs = [...new Set(changes.map(({ log }) => log))];
     const pages = logs.flatMap((log) =>
-      log.append(mergeChanges(changes.filter((each) => each.log === log).map(({ change }) => change))),
+      log.append(mergeLogged(changes.filter((each) => each.log === log).map(({ change }) => change))),
     );
     let stored = true;
     try {

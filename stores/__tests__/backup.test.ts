@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 
-import { ARCHIVE_LIMITS } from '@/domain/backup/archive';
 import { memoAccess } from '@/domain/lock/lockType';
 import { watchNotices } from '@/modules/reminders/watchNotices';
-import { randomData } from '@/testing/randomData';
 import { phone, takeImage, usedBytes } from '@/testing/phoneStorage';
+import { randomData } from '@/testing/randomData';
 import { scheduled } from '@/testing/recordingNotifier';
 import { aPlan } from '@/testing/records';
 import {
@@ -41,11 +40,6 @@ const planIds = () =>
   getData()
     .plans.all()
     .map(({ id }) => id);
-const sampleWith = (edit) => {
-  const file = JSON.parse(JSON.stringify(SAMPLE));
-  edit(file);
-  return file;
-};
 
 test('export then import on another phone is the identity', async () => {
   await fc.assert(
@@ -89,108 +83,6 @@ test('an export with a lost document and photo says so, and imports', async () =
   expect(useDataStore.getState().setAside).toBe(1);
   expect(await restore(await exportText())).toEqual({ kind: 'restored' });
   expect(getData().memos.get('diary').title).toBe('diary');
-});
-
-describe('a file imports the same with', () => {
-  const text = JSON.stringify(SAMPLE, null, 2);
-  const mapObjects = (change) =>
-    JSON.stringify(SAMPLE, (_key, value) => (value?.constructor === Object ? change(value) : value));
-
-  test.each(
-    [
-      ['a byte-order mark', `\uFEFF${text}`],
-      ['CRLF', `${text.replaceAll('\n', '\r\n')}\r\n`],
-      ['other indentation', JSON.stringify(SAMPLE, null, '\t')],
-      ['another key order', mapObjects((value) => Object.fromEntries(Object.entries(value).reverse()))],
-      [
-        'unknown fields',
-        mapObjects((value) => (value.id || value.exportedAt ? { extra: [{ plans: [1] }], ...value } : value)),
-      ],
-      [
-        'escaped characters',
-        text.replace(/[^\0-~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`),
-      ],
-      ['another extension', text, 'backup.txt'],
-    ].map(([title, content, name]) => ({ title, content, name })),
-  )('$title', async ({ content, name }) => {
-    await restore(SAMPLE);
-    const expected = await contents();
-    await openOn();
-    expect(await restore(content, name)).toEqual({ kind: 'restored' });
-    expect(await contents()).toEqual(expected);
-  });
-});
-
-describe('a file is refused with its cause, and nothing changes', () => {
-  const nested = (depth: number) => JSON.parse('['.repeat(depth) + ']'.repeat(depth));
-  const unchangedBy = async (file) => {
-    await fill({
-      plans: [aPlan()],
-      memos: [aMemo('mine', { photoUris: ['a.jpg'] })],
-      photos: { 'a.jpg': 'AAEC' },
-    });
-    const [before, { values, files }] = [await contents(), takeImage()];
-    const outcome = await restore(file);
-    expect(user.asked).toEqual([]);
-    expect(await contents()).toEqual(before);
-    expect(takeImage().values).toEqual(values);
-    expect(takeImage().files).toEqual(files);
-    return outcome;
-  };
-
-  test.each([
-    ['truncated', JSON.stringify(SAMPLE).slice(0, -20), 'cutShort', ''],
-    ['empty', '', 'notBackup', ''],
-    ['not JSON', 'Dear diary', 'notBackup', ''],
-    ['damaged', JSON.stringify(SAMPLE).replace('"steps":[', '"steps":[}'), 'damaged', ''],
-    ["another app's JSON", { schemaVersion: 1, tasks: [] }, 'notBackup', ''],
-    ['version 99', { ...SAMPLE, schemaVersion: 99 }, 'newerVersion', 'schemaVersion'],
-    [
-      'version 99, said last',
-      { plans: [{ shape: 'new' }], schemaVersion: 99 },
-      'newerVersion',
-      'schemaVersion',
-    ],
-    ['a list missing', { ...SAMPLE, memos: undefined }, 'missingList', 'memos'],
-    ['duplicate ids', sampleWith(({ plans }) => (plans[1].id = plans[0].id)), 'duplicate', 'plans[1].id'],
-    ['02-31', sampleWith(({ plans }) => (plans[0].date = '2027-02-31')), 'badValue', 'plans[0].date'],
-    ['a step of no plan', sampleWith(({ steps }) => (steps[0].planId = 'x')), 'reference', 'steps[0].planId'],
-    [
-      'a photo named ../x',
-      sampleWith(({ photos }) => (photos[0].name = '../x')),
-      'photoName',
-      'photos[0].name',
-    ],
-    [
-      'a memo naming ../x',
-      sampleWith(({ memos }) => (memos[0].photoUris = ['../x'])),
-      'photoName',
-      'memos[0].photoUris',
-    ],
-    [
-      'a photo not in base64',
-      sampleWith(({ photos }) => (photos[0].base64 = '!!!!')),
-      'badValue',
-      'photos[0].base64',
-    ],
-    ['nested too deeply', { ...SAMPLE, extra: nested(ARCHIVE_LIMITS.depth) }, 'tooDeep', ''],
-  ])('%s', async (_title, file, kind, place) => {
-    expect(await unchangedBy(file)).toMatchObject({ kind: 'refused', fault: { kind, place } });
-  });
-
-  test.each([
-    ['fileBytes', 'tooLarge'],
-    ['records', 'tooMany'],
-    ['valueBytes', 'valueTooLarge'],
-  ] as const)('past the limit on %s', async (limit, kind) => {
-    const lowered = jest.replaceProperty(ARCHIVE_LIMITS, limit, 10);
-    // A value's size is checked between the pieces of a file, so this one spans several.
-    const outcome = await unchangedBy(
-      JSON.stringify({ ...SAMPLE, extra: 'a'.repeat(800_000) }).slice(0, -20),
-    );
-    lowered.restore();
-    expect(outcome).toMatchObject({ kind: 'refused', fault: { kind } });
-  });
 });
 
 describe('a restore', () => {
@@ -321,33 +213,5 @@ describe('with a lock set', () => {
       await running;
     }
     expect(timesBegun()).toBe(1);
-  });
-});
-
-describe('the version 1 sample', () => {
-  async function expectSample() {
-    const { exportedAt, ...expected } = SAMPLE;
-    const found = JSON.parse(await exportText());
-    for (const list of Object.values(found).filter(Array.isArray))
-      list.sort((a, b) => (a.id < b.id ? -1 : 1));
-    expect(found).toMatchObject(expected);
-  }
-
-  test('of a backup imports', async () => {
-    expect(await restore(SAMPLE)).toEqual({ kind: 'restored' });
-    await expectSample();
-  });
-
-  test('of storage opens', async () => {
-    const { values, photos } = require('@/samples/storage-v1.json');
-    const files = Object.entries(photos).map(([path, base64]) => [
-      `file:///document/${path}`,
-      Buffer.from(base64, 'base64'),
-    ]);
-    await openOn({ ...takeImage(), values: new Map(Object.entries(values)), files: new Map(files) });
-    expect(useDataStore.getState()).toMatchObject({ setAside: 0, canUndoRestore: true });
-    expect(getTimer()).toMatchObject({ planId: 'plan-walk', phase: 'work' });
-    expect(getDevice()).toMatchObject({ lock: { lockType: 'pin' }, entitlement: { active: true } });
-    await expectSample();
   });
 });

@@ -1,24 +1,9 @@
-import { openExisting } from '@/domain/plans/draft';
-import { findOccurrence } from '@/domain/plans/occurrences';
-import { withDraftSaved } from '@/domain/plans/saving';
-import { thisMoment } from '@/services/ids';
+import { LIMITS } from '@/constants/limits';
 import { phone, takeImage, usedBytes } from '@/testing/phoneStorage';
 import { aCheckIn, aPlan, aSeries } from '@/testing/records';
-import {
-  aMemo,
-  contents,
-  exportText,
-  fill,
-  NOW,
-  openOn,
-  paragraphs,
-  reopen,
-  restore,
-  saveMemo,
-  settle,
-} from '@/testing/stores';
+import { aMemo, contents, exportText, fill, openOn, paragraphs, reopen, saveMemo } from '@/testing/stores';
+import { usedPhone } from '@/testing/usedPhone';
 
-import { undoRestore, useBackupStatus } from '../backup';
 import { setCheckIn } from '../checkIns';
 import {
   allowOpeningWithoutUnreadable,
@@ -32,181 +17,9 @@ import {
   updateDevice,
   useDataStore,
 } from '../data';
-import { updateSettings } from '../settings';
-import { commandTimer, endTimer, startTimer } from '../timer';
 
-const TODAY = { planId: 'walk', occurrenceDate: '2027-01-13' };
 const state = () => useDataStore.getState();
 const keyOf = (part: string) => [...phone.values.keys()].find((key) => key.includes(part));
-
-/** A phone that was last used ten days ago, so that a checkpoint is due. */
-async function usedPhone() {
-  jest.setSystemTime(NOW.getTime() - 20 * 86_400_000);
-  await openOn();
-  updateSettings({ guideDone: true });
-  await fill(aSeries({ id: 'walk', date: '2027-01-01' }));
-  await fill({
-    plans: [
-      aPlan({ id: 'tax', date: '2027-01-13' }),
-      aPlan({ id: 'old', date: '2026-03-01', status: 'done' }),
-    ],
-    checkIns: [aCheckIn('walk', '2027-01-02'), aCheckIn('old', '2026-03-01')],
-    categories: [{ id: 'ideas', name: 'Ideas' }],
-    memos: [aMemo('diary', { categoryId: 'ideas', photoUris: ['a.jpg'] })],
-    photos: { 'a.jpg': 'AAEC' },
-  });
-  jest.setSystemTime(NOW.getTime() - 10 * 86_400_000);
-  await tidyStorage();
-  jest.setSystemTime(NOW);
-  return takeImage();
-}
-
-function splitSeries() {
-  const opened = openExisting(
-    getData(),
-    findOccurrence(getData(), { ...TODAY, occurrenceDate: '2027-01-15' }),
-  );
-  commit(withDraftSaved(getData(), opened, { ...opened.draft, title: 'Run' }, 'future', thisMoment()).change);
-}
-
-const later = (act: () => unknown) => () => {
-  jest.setSystemTime(Date.now() + 10 * 60_000);
-  return act();
-};
-
-const DAY = [
-  () => setCheckIn(TODAY, 'completed'),
-  () => commit({ put: { plans: [aPlan({ notes: 'é'.repeat(6_000) })] } }),
-  () => startTimer(TODAY),
-  later(() => commandTimer('pause')),
-  () => saveMemo(aMemo('list', { richText: paragraphs('Milk') })),
-  tidyStorage,
-  splitSeries,
-  later(endTimer),
-  () => saveMemo(aMemo('list', { richText: paragraphs('Milk', 'Eggs') })),
-  () =>
-    commit({
-      put: { memos: [{ ...getData().memos.get('diary'), categoryId: null }] },
-      remove: { categories: ['ideas'] },
-    }),
-  () => setCheckIn({ planId: 'tax', occurrenceDate: null }, 'failed'),
-  () => setCheckIn(TODAY, null),
-  () => commit({ remove: { memos: ['diary'] } }),
-  later(tidyStorage),
-];
-
-type Fault = { at: number; kind: 'once' | 'lasting' | 'answerLost' };
-const FAULT_KINDS = ['once', 'lasting', 'answerLost'] as const;
-
-/**
- * Runs the steps, failing one write if asked, and takes an image before each write. A lasting fault goes on to the
- * end of the next step. Each image may hold what was last confirmed or what any step since has shown, and no mixture.
- */
-async function record(start, steps: (() => unknown)[], fault?: Fault) {
-  jest.setSystemTime(NOW);
-  await openOn(start);
-  const shown = [await contents()];
-  const kills = [];
-  let [writes, confirmed, faultyStep] = [0, 0, -Infinity];
-  const noteKill = (name: string) => {
-    // Before its fault, and well after it, a run repeats the one with no fault.
-    if (!fault || shown.length <= faultyStep + 2)
-      kills.push({ name, image: takeImage(), from: confirmed, to: shown.length });
-  };
-  phone.beforeWrite = (name) => {
-    if (writes++ === fault?.at) faultyStep = shown.length;
-    noteKill(name);
-    const fails = fault?.kind === 'lasting' ? shown.length <= faultyStep + 1 : writes - 1 === fault?.at;
-    if (fails && fault.kind !== 'answerLost') throw new Error('Write failed');
-  };
-  phone.afterWrite = () => {
-    if (fault?.kind === 'answerLost' && writes - 1 === fault.at) throw new Error('Answer lost');
-  };
-  for (const step of steps) {
-    await step();
-    await settle();
-    const stored = !state().saveFailing;
-    shown.push(await contents());
-    if (stored) confirmed = shown.length - 1;
-  }
-  phone.beforeWrite = phone.afterWrite = () => {};
-  await jest.advanceTimersByTimeAsync(3_000);
-  expect(state().saveFailing).toBe(false);
-  kills.push({ name: 'the end', image: takeImage(), from: shown.length - 1, to: shown.length - 1 });
-  return { writes, shown, kills };
-}
-
-async function expectWholeAfterKills({ kills, shown }, fault?: Fault) {
-  for (const { name, image, from, to } of kills) {
-    await openOn(image);
-    // The launch's own clearing up must not take anything either.
-    await tidyStorage();
-    await reopen();
-    const found = await contents();
-    const allowed = shown.slice(from, to + 1);
-    const expected = allowed.find((each) => JSON.stringify(each) === JSON.stringify(found));
-    if (!expected) expect({ fault, name, found }).toEqual({ fault, name, found: allowed[0] });
-    expect(state().setAside).toBe(0);
-  }
-}
-
-async function expectWholeAtEveryWrite(start, steps) {
-  const clean = await record(start, steps);
-  await expectWholeAfterKills(clean);
-  for (const kind of FAULT_KINDS)
-    for (let at = 0; at < clean.writes; at++)
-      await expectWholeAfterKills(await record(start, steps, { at, kind }), { at, kind });
-  return clean;
-}
-
-describe('a failure or a kill at every write', () => {
-  test('of a day loses nothing confirmed, and halves no change', async () => {
-    const { kills, shown } = await expectWholeAtEveryWrite(await usedPhone(), DAY);
-    for (const part of ['/log/', '/chunk/', '/start/', '/index', '/document/'])
-      expect(kills.some(({ name }) => name.includes(part))).toBe(true);
-    expect(shown.at(-1).repeatRules).toHaveLength(2);
-    expect(shown.at(-1).focusSessions).toMatchObject([{ focusSeconds: 600 }]);
-  });
-
-  test('of two restores and an undo leaves the old data whole, or the new', async () => {
-    await fill({
-      plans: [aPlan({ id: 'new' })],
-      memos: [aMemo('other', { photoUris: ['a.jpg'] })],
-      photos: { 'a.jpg': 'BBBB' },
-    });
-    const file = await exportText();
-    const told = (success: string, job: () => Promise<unknown>) => async () => {
-      const before = state().datasetId;
-      await job();
-      expect(useBackupStatus.getState().outcome.kind).toBe(
-        state().datasetId === before ? 'restoreFailed' : success,
-      );
-    };
-    const restoring = told('restored', () => restore(file));
-    const { shown } = await expectWholeAtEveryWrite(await usedPhone(), [
-      restoring,
-      told('undone', undoRestore),
-      restoring,
-    ]);
-    expect(shown.map(({ plans }) => plans.length)).toEqual([3, 1, 3, 1]);
-  });
-
-  test('of a first launch leaves storage that opens', async () => {
-    await fill({ plans: [aPlan()] });
-    const rows = [...phone.values];
-    for (let count = 0; count <= rows.length; count++) {
-      await openOn({ ...takeImage(), values: new Map(rows.slice(0, count)) });
-      expect(getData().plans.size()).toBe(count === rows.length ? 1 : 0);
-    }
-  });
-
-  test("of a change larger than Android's rows leaves all of it or none", async () => {
-    const plans = Array.from({ length: 40 }, () => aPlan({ notes: '漢😀'.repeat(8_000) }));
-    const steps = [() => getStorage().save({ put: { plans } }, {})];
-    const { kills } = await expectWholeAtEveryWrite(takeImage(), steps);
-    expect(kills.map(({ name }) => name)).toContainEqual(expect.stringMatching(/#3$/));
-  });
-});
 
 describe('a value that cannot be read', () => {
   test.each(['/chunk/', '/log/'])(
@@ -323,6 +136,20 @@ describe('full storage', () => {
     expect((await contents()).memos).toMatchObject([{ richText: paragraphs('Version 20') }]);
   });
 
+  test('keeps the old chunks while iOS reads back an index that it could not store', async () => {
+    await openOn(await usedPhone());
+    setCheckIn({ planId: 'tax', occurrenceDate: null }, 'failed');
+    const whole = await contents();
+    phone.readsFailedWrites = true;
+    phone.beforeWrite = (key) => {
+      if (key.includes('/index')) throw new Error('Failed to write value.');
+    };
+    await tidyStorage();
+    await tidyStorage();
+    await reopen();
+    expect([state().setAside, await contents()]).toEqual([0, whole]);
+  });
+
   test('is not filled further by the retries of a change in parts', async () => {
     phone.capacity += 700_000;
     getStorage().save(
@@ -353,4 +180,59 @@ test('a check-in writes at most 16 KB, however long the history', async () => {
     expect(phone.written).toHaveLength(1);
     expect(phone.written[0].bytes).toBeLessThanOrEqual(16_000);
   }
+});
+
+describe('a plan with the longest notes', () => {
+  const notes = '漢'.repeat(LIMITS.notes);
+  const ref = { planId: 'essay', occurrenceDate: null };
+  const essay = aPlan({ id: 'essay', date: '2026-03-01', title: '漢'.repeat(LIMITS.title), notes });
+
+  test.each([
+    ['the log', false, 'open'],
+    ['the working set', true, 'open'],
+    ['history', true, 'failed'],
+  ] as const)('is checked in within 16 KB, and keeps them, from %s', async (_where, checkpoint, status) => {
+    await fill({ plans: [{ ...essay, status }] });
+    if (checkpoint) await getStorage().dataset.checkpoint('2027-01-13');
+    for (const result of ['completed', null, 'completed'] as const) {
+      phone.written = [];
+      setCheckIn(ref, result);
+      await flushData();
+      expect(phone.written).toHaveLength(1);
+      expect(phone.written[0].bytes).toBeLessThanOrEqual(16_000);
+    }
+    await reopen();
+    expect(getData().plans.get('essay')).toMatchObject({ status: 'done', notes });
+  });
+
+  test('keeps notes that were changed in the same page as a check-in', async () => {
+    await fill({ plans: [essay] });
+    await fill({ plans: [{ ...essay, notes: 'é'.repeat(1_500) }] });
+    setCheckIn(ref, 'completed');
+    await flushData();
+    await reopen();
+    expect(getData().plans.get('essay')).toMatchObject({ status: 'done', notes: 'é'.repeat(1_500) });
+  });
+
+  test('is not given empty notes while they cannot be read', async () => {
+    await fill({ plans: [essay] });
+    setCheckIn(ref, 'completed');
+    await flushData();
+    const image = takeImage();
+    phone.values.set(keyOf('/log/'), 'x');
+    await reopen();
+    expect([state().setAside, getData().plans.size()]).toEqual([1, 0]);
+    await openOn(image);
+    expect(getData().plans.get('essay').notes).toBe(notes);
+  });
+});
+
+test('a page of the log never gets shorter, which iOS cannot store safely', async () => {
+  await fill({ plans: [aPlan({ id: 'brief', notes: 'x'.repeat(900) })] });
+  const { length } = phone.values.get(keyOf('/log/'));
+  commit({ remove: { plans: ['brief'] } });
+  await flushData();
+  expect(phone.values.get(keyOf('/log/'))).toHaveLength(length);
+  await reopen();
+  expect([state().setAside, getData().plans.size()]).toEqual([0, 0]);
 });

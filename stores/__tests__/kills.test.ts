@@ -1,0 +1,176 @@
+import { openExisting } from '@/domain/plans/draft';
+import { findOccurrence } from '@/domain/plans/occurrences';
+import { withDraftSaved } from '@/domain/plans/saving';
+import { thisMoment } from '@/services/ids';
+import { phone, takeImage } from '@/testing/phoneStorage';
+import { aPlan } from '@/testing/records';
+import {
+  aMemo,
+  contents,
+  exportText,
+  fill,
+  NOW,
+  openOn,
+  paragraphs,
+  reopen,
+  restore,
+  saveMemo,
+  settle,
+} from '@/testing/stores';
+import { usedPhone } from '@/testing/usedPhone';
+
+import { undoRestore, useBackupStatus } from '../backup';
+import { setCheckIn } from '../checkIns';
+import { commit, getData, getStorage, tidyStorage, useDataStore } from '../data';
+import { commandTimer, endTimer, startTimer } from '../timer';
+
+const TODAY = { planId: 'walk', occurrenceDate: '2027-01-13' };
+const state = () => useDataStore.getState();
+
+function splitSeries() {
+  const opened = openExisting(
+    getData(),
+    findOccurrence(getData(), { ...TODAY, occurrenceDate: '2027-01-15' }),
+  );
+  commit(withDraftSaved(getData(), opened, { ...opened.draft, title: 'Run' }, 'future', thisMoment()).change);
+}
+
+const later = (act: () => unknown) => () => {
+  jest.setSystemTime(Date.now() + 10 * 60_000);
+  return act();
+};
+
+const DAY = [
+  () => setCheckIn(TODAY, 'completed'),
+  () => commit({ put: { plans: [aPlan({ id: 'long', notes: 'é'.repeat(6_000) })] } }),
+  () => setCheckIn({ planId: 'long', occurrenceDate: null }, 'completed'),
+  () => startTimer(TODAY),
+  later(() => commandTimer('pause')),
+  () => saveMemo(aMemo('list', { richText: paragraphs('Milk') })),
+  tidyStorage,
+  splitSeries,
+  later(endTimer),
+  () => saveMemo(aMemo('list', { richText: paragraphs('Milk', 'Eggs') })),
+  () =>
+    commit({
+      put: { memos: [{ ...getData().memos.get('diary'), categoryId: null }] },
+      remove: { categories: ['ideas'] },
+    }),
+  () => setCheckIn({ planId: 'tax', occurrenceDate: null }, 'failed'),
+  () => setCheckIn(TODAY, null),
+  () => commit({ remove: { memos: ['diary'] } }),
+  later(tidyStorage),
+];
+
+type Fault = { at: number; kind: 'once' | 'lasting' | 'answerLost' };
+const FAULT_KINDS = ['once', 'lasting', 'answerLost'] as const;
+
+/**
+ * Runs the steps, failing one write if asked, and takes an image before each write. A lasting fault goes on to the
+ * end of the next step. Each image may hold what was last confirmed or what any step since has shown, and no mixture.
+ */
+async function record(start, steps: (() => unknown)[], fault?: Fault) {
+  jest.setSystemTime(NOW);
+  await openOn(start);
+  const shown = [await contents()];
+  const kills = [];
+  let [writes, confirmed, faultyStep] = [0, 0, -Infinity];
+  const noteKill = (name: string) => {
+    // Before its fault, and well after it, a run repeats the one with no fault.
+    if (!fault || shown.length <= faultyStep + 2)
+      kills.push({ name, image: takeImage(), from: confirmed, to: shown.length });
+  };
+  phone.beforeWrite = (name) => {
+    if (writes++ === fault?.at) faultyStep = shown.length;
+    noteKill(name);
+    const fails = fault?.kind === 'lasting' ? shown.length <= faultyStep + 1 : writes - 1 === fault?.at;
+    if (fails && fault.kind !== 'answerLost') throw new Error('Write failed');
+  };
+  phone.afterWrite = () => {
+    if (fault?.kind === 'answerLost' && writes - 1 === fault.at) throw new Error('Answer lost');
+  };
+  for (const step of steps) {
+    await step();
+    await settle();
+    const stored = !state().saveFailing;
+    shown.push(await contents());
+    if (stored) confirmed = shown.length - 1;
+  }
+  phone.beforeWrite = phone.afterWrite = () => {};
+  await jest.advanceTimersByTimeAsync(3_000);
+  expect(state().saveFailing).toBe(false);
+  kills.push({ name: 'the end', image: takeImage(), from: shown.length - 1, to: shown.length - 1 });
+  return { writes, shown, kills };
+}
+
+async function expectWholeAfterKills({ kills, shown }, fault?: Fault) {
+  for (const { name, image, from, to } of kills) {
+    await openOn(image);
+    // The launch's own clearing up must not take anything either.
+    await tidyStorage();
+    await reopen();
+    const found = await contents();
+    const allowed = shown.slice(from, to + 1);
+    const expected = allowed.find((each) => JSON.stringify(each) === JSON.stringify(found));
+    if (!expected) expect({ fault, name, found }).toEqual({ fault, name, found: allowed[0] });
+    expect(state().setAside).toBe(0);
+  }
+}
+
+async function expectWholeAtEveryWrite(start, steps) {
+  const clean = await record(start, steps);
+  await expectWholeAfterKills(clean);
+  for (const kind of FAULT_KINDS)
+    for (let at = 0; at < clean.writes; at++)
+      await expectWholeAfterKills(await record(start, steps, { at, kind }), { at, kind });
+  return clean;
+}
+
+describe('a failure or a kill at every write', () => {
+  test('of a day loses nothing confirmed, and halves no change', async () => {
+    const { kills, shown } = await expectWholeAtEveryWrite(await usedPhone(), DAY);
+    for (const part of ['/log/', '/chunk/', '/start/', '/index', '/document/'])
+      expect(kills.some(({ name }) => name.includes(part))).toBe(true);
+    expect(shown.at(-1).repeatRules).toHaveLength(2);
+    expect(shown.at(-1).focusSessions).toMatchObject([{ focusSeconds: 600 }]);
+  });
+
+  test('of two restores and an undo leaves the old data whole, or the new', async () => {
+    await fill({
+      plans: [aPlan({ id: 'new' })],
+      memos: [aMemo('other', { photoUris: ['a.jpg'] })],
+      photos: { 'a.jpg': 'BBBB' },
+    });
+    const file = await exportText();
+    const told = (success: string, job: () => Promise<unknown>) => async () => {
+      const before = state().datasetId;
+      await job();
+      expect(useBackupStatus.getState().outcome.kind).toBe(
+        state().datasetId === before ? 'restoreFailed' : success,
+      );
+    };
+    const restoring = told('restored', () => restore(file));
+    const { shown } = await expectWholeAtEveryWrite(await usedPhone(), [
+      restoring,
+      told('undone', undoRestore),
+      restoring,
+    ]);
+    expect(shown.map(({ plans }) => plans.length)).toEqual([3, 1, 3, 1]);
+  });
+
+  test('of a first launch leaves storage that opens', async () => {
+    await fill({ plans: [aPlan()] });
+    const rows = [...phone.values];
+    for (let count = 0; count <= rows.length; count++) {
+      await openOn({ ...takeImage(), values: new Map(rows.slice(0, count)) });
+      expect(getData().plans.size()).toBe(count === rows.length ? 1 : 0);
+    }
+  });
+
+  test("of a change larger than Android's rows leaves all of it or none", async () => {
+    const plans = Array.from({ length: 40 }, () => aPlan({ notes: '漢😀'.repeat(8_000) }));
+    const steps = [() => getStorage().save({ put: { plans } }, {})];
+    const { kills } = await expectWholeAtEveryWrite(takeImage(), steps);
+    expect(kills.map(({ name }) => name)).toContainEqual(expect.stringMatching(/#3$/));
+  });
+});
