@@ -64,8 +64,10 @@ export const restoreVersion = (id: string): Promise<void> =>
     const acceptedVersionId = useCloudStatus.getState().versions?.[0]?.id ?? null;
     let problem: Problem | null = null;
     const restored = await restoreBackup(async () => {
-      useCloudStatus.setState({ progress: { stage: 'cloud.downloading', share: 0 } });
-      const answer = await downloadVersion(id);
+      const show = (share: number): void =>
+        useCloudStatus.setState({ progress: { stage: 'cloud.downloading', share } });
+      show(0);
+      const answer = await downloadVersion(id, show);
       useCloudStatus.setState({ progress: null });
       if (answer.kind === 'ok') return answer.value;
       problem = await problemOf(answer, 'unreachable');

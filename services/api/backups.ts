@@ -12,8 +12,10 @@ import { download, formPart } from './transfer';
 export const listVersions = (): Promise<ApiResult<CloudVersion[]>> =>
   authorized({ url: '/backups' }, z.array(cloudVersionSchema));
 
-export const downloadVersion = (id: string): Promise<ApiResult<IncomingFile>> =>
-  download(`/backups/${encodeURIComponent(id)}`);
+export const downloadVersion = (
+  id: string,
+  onProgress: (share: number) => void,
+): Promise<ApiResult<IncomingFile>> => download(`/backups/${encodeURIComponent(id)}`, onProgress);
 
 export function uploadVersion(
   file: OutgoingFile,

@@ -10,13 +10,23 @@ export const formPart = ({ uri, name, mimeType }: OutgoingFile): Blob =>
   ({ uri, name, type: mimeType }) as unknown as Blob;
 
 /** Goes straight to disk, since an archive may not fit in memory. */
-export async function download(path: string): Promise<ApiResult<IncomingFile>> {
+export async function download(
+  path: string,
+  onProgress: (share: number) => void,
+): Promise<ApiResult<IncomingFile>> {
   try {
     const target = new File(Paths.cache, 'cloud-backup.json');
-    const options = { headers: await bearer(), idempotent: true };
-    const { uri } = await File.downloadFileAsync(`${apiUrl()}${path}`, target, options);
+    const { uri } = await File.downloadFileAsync(`${apiUrl()}${path}`, target, {
+      headers: await bearer(),
+      idempotent: true,
+      // The total is -1 where a proxy has taken the length away.
+      onProgress: ({ bytesWritten, totalBytes }) =>
+        onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+    });
     return { kind: 'ok', value: { uri } };
-  } catch {
-    return { kind: 'unreachable' };
+  } catch (error) {
+    // Both platforms give the server's refusal only in the message.
+    const status = /response has status:? (\d+)/.exec(String(error))?.[1];
+    return status ? { kind: 'refused', status: Number(status) } : { kind: 'unreachable' };
   }
 }

@@ -7,8 +7,16 @@ import type { ApiResult } from './request';
 
 export const formPart = ({ blob }: OutgoingFile): Blob => blob ?? new Blob();
 
-export const download = (url: string): Promise<ApiResult<IncomingFile>> =>
+export const download = (
+  url: string,
+  onProgress: (share: number) => void,
+): Promise<ApiResult<IncomingFile>> =>
   authorized(
-    { url, responseType: 'blob', timeout: TRANSFER_MS },
+    {
+      url,
+      responseType: 'blob',
+      timeout: TRANSFER_MS,
+      onDownloadProgress: ({ progress }) => onProgress(progress ?? 0),
+    },
     z.instanceof(Blob).transform((blob) => ({ uri: '', blob })),
   );
