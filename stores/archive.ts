@@ -98,9 +98,8 @@ export async function adoptArchive(
   dataset: Dataset,
   onProgress: OnProgress,
 ): Promise<void> {
-  dataset.apply({ put: { ...archive.records, ...keptSettings(archive.settings).put } });
-  await breathe();
-  await dataset.checkpoint(localDay(Date.now()), onProgress);
+  const records = { ...archive.records, ...keptSettings(archive.settings).put };
+  await dataset.fill(records, localDay(Date.now()), onProgress);
   await switchTo(dataset);
 }
 

@@ -39,6 +39,7 @@ type Index = z.infer<typeof indexSchema>;
 
 const PAGES_BEFORE_CHECKPOINT = 8;
 const DAYS_BEFORE_CHECKPOINT = 7;
+const RECORDS_BETWEEN_FRAMES = 2_000;
 
 const indexKey = (id: string): string => `${id}/index`;
 
@@ -107,6 +108,16 @@ export class Dataset {
     return applyChange(this.data, change);
   }
 
+  /** Gives a new dataset its records, and stores them as its first checkpoint. */
+  async fill(records: Change['put'], today: Day, onProgress: (share: number) => void): Promise<void> {
+    const loose = entriesOf({ put: records });
+    for (const [position, entry] of loose.entries()) {
+      applyEntry(this.data, entry);
+      if (position % RECORDS_BETWEEN_FRAMES === 0) await breathe();
+    }
+    await this.rewrite({ kept: [], loose }, today, onProgress);
+  }
+
   /** Notes a value, other than a chunk or a page, that turned out to be unreadable. */
   putAside(key: string): void {
     if (!this.index.givenUp.includes(key)) this.setAside.add(key);
@@ -150,10 +161,13 @@ export class Dataset {
    * over. The log goes on meanwhile, so a failure costs nothing. Whatever is set aside is given up.
    * The history must be loaded, and the documents of all memos stored.
    */
-  async checkpoint(today: Day, onProgress?: (share: number) => void): Promise<void> {
+  checkpoint(today: Day): Promise<void> {
+    return this.rewrite(this.setAside.size > 0 ? this.everyRecord() : this.changedRecords(), today);
+  }
+
+  private async rewrite({ kept, loose }: Rewrite, today: Day, onProgress?: (share: number) => void): Promise<void> {
     const covered = this.changed;
     const givenUp = [...this.setAside];
-    const { kept, loose } = givenUp.length > 0 ? this.everyRecord() : this.changedRecords();
     const start = entriesOf(workingSet(this.data, today));
     const logFrom = this.log.seal();
     this.changed = new Map();
