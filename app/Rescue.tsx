@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { LockQuestion } from '@/components/lock/LockQuestion';
 import { FileCard } from '@/modules/backup/FileCard';
-import { LockOverlay } from '@/modules/lock/LockOverlay';
 
 /** Backup files once the shell has crashed. The lock's question went with the shell, so it is asked from here. */
 export function Rescue(): ReactElement {
   return (
     <>
       <FileCard />
-      <LockOverlay />
+      <LockQuestion />
     </>
   );
 }

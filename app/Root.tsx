@@ -6,13 +6,17 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { DialogHost } from '@/components/ui/DialogHost';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { CrashBoundary } from '@/modules/backup/CrashBoundary';
 import { StorageGate } from '@/modules/backup/StorageGate';
 
+import { later } from './later';
 import { openApp } from './launch';
 import { Shell } from './Shell';
 import { ThemeProvider } from './ThemeProvider';
 
 void preventAutoHideAsync();
+
+const Rescue = later('Rescue');
 
 const open = (): Promise<void> => openApp().finally(hide);
 
@@ -21,7 +25,9 @@ export function Root(): ReactElement {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ThemeProvider>
         <StorageGate open={open}>
-          <Shell />
+          <CrashBoundary rescue={<Rescue />}>
+            <Shell />
+          </CrashBoundary>
         </StorageGate>
         <ToastHost />
         <DialogHost />

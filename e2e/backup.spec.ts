@@ -50,3 +50,49 @@ test('a second tab waits, and takes over with the last words of the first', asyn
   await reopen(page, '/memos');
   await expect(shown(page, 'memo-row')).toContainText(['Second', 'First']);
 });
+
+test('an export waits on disk for its download, and comes from memory where the disk is full', async ({
+  page,
+}) => {
+  const filesOnDisk = () =>
+    page.evaluate(
+      async () => (await Array.fromAsync((await navigator.storage.getDirectory()).keys())).length,
+    );
+  await openApp(page, { now: new Date().toISOString() });
+  await importBackup(page, { memos: [aMemo('Kept')] });
+  await exportBackup(page);
+  expect(await filesOnDisk()).toBe(1);
+
+  await page.reload();
+  await page.evaluate(() => {
+    FileSystemWritableFileStream.prototype.write = () =>
+      Promise.reject(new DOMException('', 'QuotaExceededError'));
+  });
+  expect((await exported(page)).memos).toEqual([aMemo('Kept')]);
+  expect(await filesOnDisk()).toBe(1);
+
+  await page.clock.fastForward('11:00');
+  await page.reload();
+  await expect.poll(filesOnDisk).toBe(0);
+});
+
+test('the browser is asked to keep the data once there is some', async ({ page }) => {
+  await page.addInitScript('navigator.storage.persist = async () => (window.asked = true)');
+  await openApp(page);
+  expect(await page.evaluate('window.asked')).toBeUndefined();
+  await importBackup(page, { memos: [aMemo('Kept')] });
+  expect(await page.evaluate('window.asked')).toBe(true);
+});
+
+test.describe(() => {
+  test.use({ expectedErrors: /laterParts|Failed to load resource/, serviceWorkers: 'block' });
+
+  test('a screen that failed to load can be retried', async ({ page }) => {
+    await page.route('**/laterParts-*', (route) => route.abort());
+    await page.goto('/backup');
+    await expect(shown(page, 'crashed')).toBeVisible();
+    await page.unroute('**/laterParts-*');
+    await shown(page, 'crash-retry').click();
+    await expect(shown(page, 'backup-export')).toBeVisible();
+  });
+});

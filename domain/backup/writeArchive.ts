@@ -48,7 +48,10 @@ export async function writeArchive(archive: Archive, options: Options): Promise<
   const lists = [...RECORD_LISTS.map((name) => [name, records[name]] as const), ['photos', photos] as const];
   if (lists.reduce((sum, [, items]) => sum + items.length, 0) > ARCHIVE_LIMITS.records)
     throw new ArchiveFault('tooMany');
-  const total = lists.reduce((sum, [name, items]) => sum + items.length * (PACES[name] ?? RECORD_PACE).weight, 1);
+  const total = lists.reduce(
+    (sum, [name, items]) => sum + items.length * (PACES[name] ?? RECORD_PACE).weight,
+    1,
+  );
   let [done, bytes, lost] = [0, 0, 0];
 
   function counted(text: string): string {

@@ -7,10 +7,14 @@ export const day = z.iso.date();
 export const time = z.iso.time({ precision: -1 });
 
 const withOffset = z.iso.datetime({ offset: true });
-const inUtc = (value: string): string =>
-  value.endsWith('Z') || !withOffset.safeParse(value).success ? value : new Date(value).toISOString();
 
-/** One that is written with an offset becomes UTC, because timestamps are ordered and indexed as text. */
+function inUtc(value: string): string {
+  if (value[10] === 'T' && value.endsWith('Z')) return value;
+  const standard = value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+  return withOffset.safeParse(standard).success ? new Date(standard).toISOString() : value;
+}
+
+/** One with an offset, or a space for its T, takes the form that is ordered and indexed as text: ISO 8601 in UTC. */
 export const timestamp = z.string().overwrite(inUtc).check(z.iso.datetime());
 
 export const weekday = z.int().min(0).max(6);

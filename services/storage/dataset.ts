@@ -165,7 +165,11 @@ export class Dataset {
     return this.rewrite(this.setAside.size > 0 ? this.everyRecord() : this.changedRecords(), today);
   }
 
-  private async rewrite({ kept, loose }: Rewrite, today: Day, onProgress?: (share: number) => void): Promise<void> {
+  private async rewrite(
+    { kept, loose }: Rewrite,
+    today: Day,
+    onProgress?: (share: number) => void,
+  ): Promise<void> {
     const covered = this.changed;
     const givenUp = [...this.setAside];
     const start = entriesOf(workingSet(this.data, today));

@@ -39,6 +39,7 @@ describe('a file imports the same with', () => {
           new Date(Date.parse(utc) + 13.5 * 3_600_000).toISOString().replace('Z', '+13:30'),
         ),
       ],
+      ['timestamps as SQL writes them', text.replace(/T([\d:.]+)Z/g, ' $1+0000')],
       ['another extension', text, 'backup.txt'],
     ].map(([title, content, name]) => ({ title, content, name })),
   )('$title', async ({ content, name }) => {
