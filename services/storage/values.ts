@@ -70,3 +70,6 @@ async function readWhole(key: string): Promise<string | null> {
 export async function readValue<T>(key: string, schema: z.ZodType<T>): Promise<T | null> {
   return parseValue(await readWhole(key).catch(() => null), schema);
 }
+
+export const writeValue = (key: string, value: unknown): Promise<void> =>
+  keyValue.write(rowsOf(key, JSON.stringify(value)));
