@@ -10,12 +10,15 @@ type Notifications = {
   needed: boolean;
   /** The system's prompt, in this launch. */
   prompt: 'unasked' | 'open' | 'answered';
+  /** The banner about a lacking permission has been closed, until the next launch. */
+  bannerClosed: boolean;
 };
 
 export const useNotifications = create<Notifications>(() => ({
   permission: null,
   needed: false,
   prompt: 'unasked',
+  bannerClosed: false,
 }));
 
 export async function askForNotifications(): Promise<void> {

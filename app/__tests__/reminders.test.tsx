@@ -132,6 +132,13 @@ test('permission is asked once, when first needed, and a refusal shows the banne
   await tapText('Open settings');
   expect(device.settingsOpened).toBe(1);
 
+  await tap('banner-close');
+  expect(screen.queryByTestId('permission-banner')).toBeNull();
+  killApp();
+  await launchApp();
+  await settle();
+  expect(screen.getByTestId('permission-banner')).toBeOnTheScreen();
+
   await setAppState('background');
   device.permission = 'granted';
   await setAppState('active');

@@ -13,8 +13,8 @@ const styles = StyleSheet.create({ frame: { paddingHorizontal: LAYOUT.gutter, pa
 /** Shows while something is waiting to ring and cannot. */
 export function PermissionBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const lacking = useNotifications(({ permission, needed, prompt }) =>
-    needed && prompt !== 'open' && permission !== 'granted' ? permission : null,
+  const lacking = useNotifications(({ permission, needed, prompt, bannerClosed }) =>
+    needed && !bannerClosed && prompt !== 'open' && permission !== 'granted' ? permission : null,
   );
   if (!lacking) return null;
 
@@ -36,7 +36,13 @@ export function PermissionBanner(): ReactElement | null {
     : inBrowser[lacking];
   return (
     <View style={styles.frame}>
-      <Banner testID="permission-banner" icon="bell-off" message={t('reminders.off')} action={action} />
+      <Banner
+        testID="permission-banner"
+        icon="bell-off"
+        message={t('reminders.off')}
+        action={action}
+        onClose={() => useNotifications.setState({ bannerClosed: true })}
+      />
     </View>
   );
 }
