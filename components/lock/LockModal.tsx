@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 
-import { ANY_ORIENTATION } from '@/components/ui/Dialog';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
+import { Overlay } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
 
 /** A whole screen rather than a dialog, so that a pattern has room. Open while it is mounted. */
@@ -17,20 +16,13 @@ export function LockModal({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={ANY_ORIENTATION}
-      aria-label={t('lock.title')}
-      onRequestClose={onCancel}
-    >
+    <Overlay label={t('lock.title')} onClose={onCancel}>
       <Screen>
         <Header compact title={t('lock.title')}>
           <IconButton icon="x" label={t('common.cancel')} testID="lock-cancel" onPress={onCancel} />
         </Header>
         {children}
       </Screen>
-    </Modal>
+    </Overlay>
   );
 }

@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Stack';
 import { LAYOUT, SPACE } from '@/constants/spacing';
 import { openTab } from '@/hooks/navigation';
 import { useData } from '@/hooks/useData';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { CategorySheet } from '../categories/CategorySheet';
@@ -16,7 +17,6 @@ import { PaperSheet } from '../paper/PaperSheet';
 import { deleteMemo } from '../removal';
 import type { Draft, Look } from './draft';
 import { MemoPage } from './MemoPage';
-import { useKeyboardShown } from './useKeyboardShown';
 
 type Props = { draft: Draft; look: Look; onRestyle: (look: Look) => void };
 
@@ -33,7 +33,7 @@ export function OpenMemo({ draft, look, onRestyle }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const keyboardShown = useKeyboardShown();
+  const keyboardShown = useKeyboardHeight() > 0;
   const category = useData((data) => data.categories.get(look.categoryId ?? ''));
   const [sheet, setSheet] = useState<'category' | 'paper' | null>(null);
   const [keyboardDismissals, setKeyboardDismissals] = useState(0);
