@@ -33,7 +33,7 @@ test('an empty memo is not stored, and words typed just before a reload are', as
   await expect(shown(page, 'memo-row')).toContainText('abcd');
 });
 
-test('pastes keep their characters and formats, load nothing, and respect the size limit', async ({
+test('pasted and typed text keeps its characters, loads nothing, and respects the size limit', async ({
   page,
 }) => {
   const editor = shown(page, 'memo-editor');
@@ -47,6 +47,8 @@ test('pastes keep their characters and formats, load nothing, and respect the si
   await expect(editor.locator('p')).toHaveText(['A', '', 'B <b> 😀Bold']);
   await expect(editor.locator('strong')).toHaveText('Bold');
   expect(requests).toEqual([]);
+  await page.keyboard.type('\n- n = m * M * 2 _a_');
+  await expect(editor.locator('li')).toHaveText('n = m * M * 2 _a_');
 });
 
 test('an autosave in the middle of composing leaves exactly the composed word', async ({ page }) => {

@@ -57,7 +57,8 @@ export function createEditor(
     element,
     extensions,
     content,
-    // These would read pasted asterisks and underscores as formatting, and remove them.
+    // The other rules would read the asterisks of a formula, or underscores, as formatting, and remove them.
+    enableInputRules: ['bulletList', 'orderedList', 'taskItem', 'heading', 'blockquote', 'horizontalRule'],
     enablePasteRules: false,
     coreExtensionOptions: { clipboardTextSerializer: { blockSeparator: '\n' } },
     editorProps: {
