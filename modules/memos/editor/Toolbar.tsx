@@ -1,8 +1,7 @@
 import type { ChainedCommands, Editor } from '@tiptap/core';
-import { useEditorState } from '@tiptap/react';
 import { type ReactElement, useState } from 'react';
 
-import { formatState } from './formatState';
+import { useFormatState } from './formatState';
 import { insertBlocks } from './insertBlocks';
 import { BasicsPanel, DividerPanel, HuePanel, SIGNS, StylePanel } from './panels';
 import { Tool } from './Tool';
@@ -14,7 +13,7 @@ type Props = { editor: Editor; labels: Labels; pickPhotos: EditorHost['pickPhoto
 
 /** The lower row stays. The upper one holds the commonest formats until a button below opens its own choices. */
 export function Toolbar({ editor, labels, pickPhotos }: Props): ReactElement {
-  const state = useEditorState({ editor, selector: formatState });
+  const state = useFormatState(editor);
   const [panel, setPanel] = useState<Panel | null>(null);
   const [picking, setPicking] = useState(false);
 

@@ -1,5 +1,6 @@
 import type { ChainedCommands, Editor } from '@tiptap/core';
 import { redoDepth, undoDepth } from '@tiptap/pm/history';
+import { useEffect, useState } from 'react';
 
 import type { Font, Hue } from '@/domain/memos/formats';
 
@@ -36,7 +37,7 @@ function itemAt({ state: { selection } }: Editor): string | null {
   return null;
 }
 
-export function formatState({ editor }: { editor: Editor }): FormatState {
+export function formatState(editor: Editor): FormatState {
   const toggles = Object.fromEntries(TOGGLES.map((name) => [name, editor.isActive(name)]));
   return {
     ...(toggles as Record<(typeof TOGGLES)[number], boolean>),
@@ -48,4 +49,19 @@ export function formatState({ editor }: { editor: Editor }): FormatState {
     canUndo: undoDepth(editor.state) > 0,
     canRedo: redoDepth(editor.state) > 0,
   };
+}
+
+/** Most keys change no format, and draw nothing. */
+export function useFormatState(editor: Editor): FormatState {
+  const [state, setState] = useState(() => formatState(editor));
+  useEffect(() => {
+    const update = (): void => {
+      const next = formatState(editor);
+      setState((last) => (JSON.stringify(last) === JSON.stringify(next) ? last : next));
+    };
+    update();
+    editor.on('transaction', update);
+    return () => void editor.off('transaction', update);
+  }, [editor]);
+  return state;
 }

@@ -12,7 +12,7 @@ export function rehearse(): void {
   document.body.append(stage);
   // Nothing is typed and there is no photo, so the host is never called and no label is read.
   const editor = createEditor(stage, SAMPLE, {} as EditorHost, {} as Labels);
-  if (editor) formatState({ editor });
+  if (editor) formatState(editor);
   editor?.destroy();
   stage.remove();
   document.fonts.load('1em MemoSans, MemoIcons').catch(() => undefined);

@@ -1,7 +1,8 @@
 import { type ReactElement, useId } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Defs, G, LinearGradient, Path, Pattern, Rect, Stop } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, G, Path, Pattern, Rect } from 'react-native-svg';
 
+import { gradientStyle } from '@/components/ui/Glow';
 import type { Paper } from '@/domain/memos/papers';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -11,40 +12,37 @@ type Props = { paper: Paper; scale?: number; groundOnly?: boolean };
 
 /** Fills its parent with a paper. */
 export function PaperArt({ paper, scale = 1, groundOnly }: Props): ReactElement {
-  const id = useId().replace(/\W/g, '');
+  const id = `motif${useId().replace(/\W/g, '')}`;
   const [top, bottom, ...inks] = paper.colours[useTheme().scheme];
   const motif = groundOnly ? undefined : MOTIFS[paper.id];
   return (
-    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id={`ground${id}`} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={top} />
-          <Stop offset="1" stopColor={bottom} />
-        </LinearGradient>
-        {motif && (
-          <Pattern
-            id={`motif${id}`}
-            patternUnits="userSpaceOnUse"
-            width={motif.width * scale}
-            height={motif.height * scale}
-          >
-            <G transform={`scale(${scale})`}>
-              {motif.shapes.map(({ colour, line, ...shape }, index) => (
-                <Path
-                  key={index}
-                  fill={line ? 'none' : inks[colour]}
-                  stroke={line ? inks[colour] : 'none'}
-                  strokeWidth={line}
-                  strokeLinecap="round"
-                  {...shape}
-                />
-              ))}
-            </G>
-          </Pattern>
-        )}
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#ground${id})`} />
-      {motif && <Rect width="100%" height="100%" fill={`url(#motif${id})`} />}
-    </Svg>
+    <View aria-hidden style={[StyleSheet.absoluteFill, gradientStyle(`linear-gradient(${top}, ${bottom})`)]}>
+      {motif && (
+        <Svg width="100%" height="100%">
+          <Defs>
+            <Pattern
+              id={id}
+              patternUnits="userSpaceOnUse"
+              width={motif.width * scale}
+              height={motif.height * scale}
+            >
+              <G transform={`scale(${scale})`}>
+                {motif.shapes.map(({ colour, line, ...shape }, index) => (
+                  <Path
+                    key={index}
+                    fill={line ? 'none' : inks[colour]}
+                    stroke={line ? inks[colour] : 'none'}
+                    strokeWidth={line}
+                    strokeLinecap="round"
+                    {...shape}
+                  />
+                ))}
+              </G>
+            </Pattern>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${id})`} />
+        </Svg>
+      )}
+    </View>
   );
 }

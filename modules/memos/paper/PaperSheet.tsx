@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PremiumChip } from '@/components/ui/ChoiceRow';
+import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Slider } from '@/components/ui/Slider';
@@ -76,7 +76,9 @@ export function PaperSheet({ paperId, softness, onChange, onClose }: Props): Rea
         <Stack key={kind} role="radiogroup" aria-label={t(`memoPapers.${kind}`)}>
           <Row>
             <Text preset="label">{t(`memoPapers.${kind}`)}</Text>
-            {kind === 'decorative' && !premium && <PremiumChip />}
+            {kind === 'decorative' && (
+              <Chip tone="amber" icon={premium ? 'star' : 'lock'} label={t('common.premium')} />
+            )}
           </Row>
           <Row wrap style={styles.papers}>
             {PAPERS.filter((paper) => paper.premium === (kind === 'decorative')).map((paper) => (

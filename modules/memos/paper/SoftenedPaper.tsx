@@ -1,6 +1,6 @@
 import { BlurTargetView, BlurView } from 'expo-blur';
 import { type ReactElement, useRef } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Paper } from '@/domain/memos/papers';
 import { useTheme } from '@/hooks/useTheme';
@@ -14,21 +14,26 @@ const intensityOf = (softness: number): number => Math.ceil(softness * 0.1 + sof
 export function SoftenedPaper({ paper, softness }: { paper: Paper; softness: number }): ReactElement {
   const target = useRef<View>(null);
   const { scheme } = useTheme();
+  const art = <PaperArt paper={paper} groundOnly={paper.id === 'ruled'} />;
   return (
-    <>
-      <BlurTargetView ref={target} testID={`memo-paper-${paper.id}`} style={StyleSheet.absoluteFill}>
-        <PaperArt paper={paper} groundOnly={paper.id === 'ruled'} />
-      </BlurTargetView>
-      {softness > 0 && (
-        <BlurView
-          testID="memo-blur"
-          blurTarget={target}
-          blurMethod="dimezisBlurView"
-          tint={scheme}
-          intensity={intensityOf(softness)}
-          style={StyleSheet.absoluteFill}
-        />
+    <View testID={`memo-paper-${paper.id}`} style={StyleSheet.absoluteFill}>
+      {softness === 0 ? (
+        art
+      ) : (
+        <>
+          <BlurTargetView ref={target} style={StyleSheet.absoluteFill}>
+            {art}
+          </BlurTargetView>
+          <BlurView
+            testID="memo-blur"
+            blurTarget={target}
+            blurMethod="dimezisBlurView"
+            tint={scheme}
+            intensity={intensityOf(softness)}
+            style={StyleSheet.absoluteFill}
+          />
+        </>
       )}
-    </>
+    </View>
   );
 }
