@@ -1,4 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Appearance, BackHandler, DeviceEventEmitter, Dimensions, Modal, Platform, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
@@ -112,6 +113,7 @@ test('screens, dialogs and toasts stay clear of the system bars and the keyboard
   expect(screen.getByTestId('plan-add')).toHaveStyle({ bottom: INSETS.bottom + 80 });
   // A keyboard that is up before the screen opens counts too.
   await keyboard('Show');
+  expect(screen.getByTestId('plan-add')).toHaveStyle({ bottom: 8 });
   await tap('plan-add');
   expect(screen.getByTestId('plan-editor')).toHaveStyle({ paddingTop: INSETS.top, paddingBottom: KEYBOARD });
   act(() => showToast({ message: 'Saved' }));
@@ -175,4 +177,16 @@ test("the system's own pickers and keyboards follow the chosen theme", async () 
   expect(setColorScheme).toHaveBeenLastCalledWith('unspecified');
   for (const id of ['me-theme', 'me-theme-dark']) await tap(id);
   expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+test('the time picker works on a day to come, where Hermes and the system agree on the offset', async () => {
+  await launchAt('/plan?startTime=09:00');
+  for (const id of ['plan-time', ...(android ? ['plan-start'] : [])]) await tap(id);
+  const picker = android
+    ? DateTimePickerAndroid.open.mock.lastCall[0]
+    : screen.getByTestId('plan-start').props;
+  expect(picker.value).toEqual(new Date(2028, 0, 15, 9));
+  act(() => picker.onValueChange({}, new Date(2028, 0, 15, 8, 30)));
+  await tap('plan-time');
+  expect(screen.getByTestId('plan-time')).toHaveTextContent(/8:30/);
 });

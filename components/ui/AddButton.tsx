@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { LAYOUT, RADIUS } from '@/constants/spacing';
+import { LAYOUT, RADIUS, SPACE } from '@/constants/spacing';
 import { useClearance } from '@/hooks/useClearance';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -25,8 +26,10 @@ const useStyles = themedStyles((theme) => ({
 export function AddButton({ label, ...props }: TouchableProps & { label: string }): ReactElement {
   const styles = useStyles();
   const { band } = useClearance();
+  // Its screen ends at the keyboard, which hides the tab bar.
+  const bottom = useKeyboardHeight() > 0 ? SPACE.sm : band;
   return (
-    <Touchable aria-label={label} style={[styles.button, { bottom: band }]} {...props}>
+    <Touchable aria-label={label} style={[styles.button, { bottom }]} {...props}>
       <Icon name="plus" size={24} ink="onFill" />
     </Touchable>
   );

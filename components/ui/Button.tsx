@@ -23,6 +23,8 @@ type Props = TouchableProps & {
   icon?: IconName;
   busy?: boolean;
   small?: boolean;
+  /** For a button in a bar, which has to leave room for its neighbours. */
+  maxFontSizeMultiplier?: number;
 };
 
 const useStyles = themedStyles((theme) => ({
@@ -53,6 +55,7 @@ export function Button({
   icon,
   busy,
   small,
+  maxFontSizeMultiplier = 2,
   style,
   disabled,
   ...props
@@ -72,7 +75,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} ink={ink} />
       )}
-      <Text preset={small ? 'label' : 'strong'} ink={ink} centred style={styles.label}>
+      <Text
+        preset={small ? 'label' : 'strong'}
+        ink={ink}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        centred
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

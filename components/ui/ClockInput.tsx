@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { instantOf, localDay, localTime } from '@/domain/dates';
 import { useTheme } from '@/hooks/useTheme';
+import { useToday } from '@/stores/clock';
 import { useLocale } from '@/stores/locale';
 
 import { Pill } from './Pill';
@@ -19,16 +20,16 @@ export type ClockInputProps = {
   testID?: string;
 };
 
-// No zone changes its clocks on this day, so every time exists on it.
-const QUIET_DAY = '2001-01-15';
-
 /** The platform's own date or time picker. */
 export function ClockInput({ mode, label, value, onChange, testID }: ClockInputProps): ReactElement {
   const theme = useTheme();
   const { format, hour12, tag } = useLocale();
+  // No zone changes its clocks on this day. It is in the future because Hermes gives a past date today's offset,
+  // while the picker knows the zone's history.
+  const quietDay = `${Number(useToday().slice(0, 4)) + 1}-01-15`;
   const picker = {
     mode,
-    value: new Date(mode === 'date' ? instantOf(value, '12:00') : instantOf(QUIET_DAY, value)),
+    value: new Date(mode === 'date' ? instantOf(value, '12:00') : instantOf(quietDay, value)),
     onValueChange: (_event: unknown, date: Date): void =>
       onChange((mode === 'date' ? localDay : localTime)(date.getTime())),
   };

@@ -20,8 +20,6 @@ type Props = {
   children: ReactNode;
 };
 
-export const ANY_ORIENTATION: ('portrait' | 'landscape')[] = ['portrait', 'landscape'];
-
 const useStyles = themedStyles((theme) => ({
   scrim: { flex: 1, backgroundColor: theme.scrim },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.xl },

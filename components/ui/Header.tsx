@@ -33,7 +33,7 @@ export function Header({ title, kicker, line, compact, back, children }: Props):
       {back && <IconButton icon="arrow-left" label={t('common.back')} testID="back" onPress={goBack} />}
       <View style={[styles.titles, back && { marginLeft: SPACE.xs }]}>
         {kicker ? (
-          <Text preset="kicker" ink="accent">
+          <Text preset="kicker" ink="accent" maxFontSizeMultiplier={1.3}>
             {kicker}
           </Text>
         ) : null}
@@ -70,12 +70,20 @@ export function FormHeader({
   const { t } = useTranslation();
   return (
     <Row gap="xs" style={styles.form}>
-      <Button kind="plain" small label={t('common.cancel')} testID="form-cancel" onPress={onCancel} />
-      <Text preset="subheading" role="heading" centred style={styles.titles} maxFontSizeMultiplier={1.3}>
+      <Button
+        kind="plain"
+        small
+        maxFontSizeMultiplier={1.2}
+        label={t('common.cancel')}
+        testID="form-cancel"
+        onPress={onCancel}
+      />
+      <Text preset="subheading" role="heading" centred style={styles.titles} maxFontSizeMultiplier={1.2}>
         {title}
       </Text>
       <Button
         small
+        maxFontSizeMultiplier={1.2}
         label={t('common.save')}
         feel="success"
         testID={saveTestID}

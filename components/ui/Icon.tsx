@@ -1,9 +1,10 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Ink } from '@/constants/theme';
 
+import { HostText } from './HostText';
 import { useInkStyles } from './Text';
 
 export type IconName = keyof typeof glyphs;
@@ -16,7 +17,7 @@ const styles = StyleSheet.create({ glyph: { fontFamily: 'feather', userSelect: '
 export function Icon({ name, size = 18, ink = 'text', colour }: Props): ReactElement {
   const inks = useInkStyles();
   return (
-    <Text
+    <HostText
       aria-hidden
       allowFontScaling={false}
       style={[
@@ -27,6 +28,6 @@ export function Icon({ name, size = 18, ink = 'text', colour }: Props): ReactEle
       ]}
     >
       {String.fromCodePoint(glyphs[name])}
-    </Text>
+    </HostText>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/spacing';
 import { wash } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
+import { Glide } from './Glide';
 import { Icon, type IconName } from './Icon';
-import { useSpring } from './motion';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { FieldError } from './TextField';
@@ -42,7 +42,7 @@ const useStyles = themedStyles((theme) => ({
   },
   shrink: { flexShrink: 1 },
   panel: { paddingBottom: SPACE.sm },
-  track: { width: 48, padding: 3, borderRadius: RADIUS.round, backgroundColor: wash(theme.ink.muted, 0.5) },
+  track: { width: 50, padding: 3, borderRadius: RADIUS.round, backgroundColor: wash(theme.ink.muted, 0.5) },
   trackOn: { backgroundColor: theme.fill.accent },
   knob: { width: 22, height: 22, borderRadius: RADIUS.round, backgroundColor: theme.ink.onFill },
 }));
@@ -95,10 +95,9 @@ export function SwitchRow({
   ...props
 }: Props & { on: boolean; onChange: (on: boolean) => void }): ReactElement {
   const styles = useStyles();
-  const translateX = useSpring(on ? 20 : 0);
   const toggle = (
     <View style={[styles.track, on && styles.trackOn]}>
-      <Animated.View style={[styles.knob, { transform: [{ translateX }] }]} />
+      <Glide place={on ? 1 : 0} style={styles.knob} />
     </View>
   );
   return <ListRow role="switch" aria-checked={on} end={toggle} onPress={() => onChange(!on)} {...props} />;

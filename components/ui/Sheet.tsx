@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -38,6 +38,11 @@ const useStyles = themedStyles((theme) => ({
   content: { paddingHorizontal: LAYOUT.gutter, gap: SPACE.sm },
   title: { flex: 1 },
 }));
+
+// A browser scrolls even a box with hidden overflow to whatever takes focus, here a sheet that has yet to rise.
+const UNSCROLLABLE = Platform.select({
+  web: { overflowX: 'clip', overflowY: 'clip' },
+}) as unknown as ViewStyle;
 
 /** Unlike a Pressable, this cannot take the focus that a browser gives to the first thing in a sheet. */
 const onTap = (action: () => void): object =>
@@ -84,6 +89,7 @@ export function Sheet({ title, onClose, children, testID }: Props): ReactElement
             maxDynamicContentSize={Math.min(height * 0.85, height - keyboard - insets.top)}
             backgroundComponent={null}
             handleComponent={Grip}
+            containerStyle={UNSCROLLABLE}
             style={styles.sheet}
             onClose={swiped}
           >

@@ -1,10 +1,10 @@
-import { type ReactElement, useState } from 'react';
-import { Animated, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Platform, View } from 'react-native';
 
 import { LAYOUT, SPACE } from '@/constants/spacing';
 import { themedStyles } from '@/hooks/useTheme';
 
-import { useSpring } from './motion';
+import { Glide } from './Glide';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,6 +13,9 @@ type Props<V> = {
   value: V;
   onChange: (value: V) => void;
 };
+
+// Large text would otherwise break in the middle of a word.
+const SHRINK_TO_FIT = Platform.OS !== 'web' && { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 const useStyles = themedStyles((theme) => ({
   track: {
@@ -24,6 +27,7 @@ const useStyles = themedStyles((theme) => ({
   option: { flex: 1, minHeight: LAYOUT.touch, padding: SPACE.xs, justifyContent: 'center' },
   thumb: {
     position: 'absolute',
+    left: 0,
     top: SPACE.xs,
     bottom: SPACE.xs,
     borderRadius: 10,
@@ -33,21 +37,11 @@ const useStyles = themedStyles((theme) => ({
 
 export function Switcher<V extends string>({ options, value, onChange }: Props<V>): ReactElement {
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
   const chosen = options.findIndex((option) => option.value === value);
-  const position = useSpring(chosen);
-  // Until it is measured, the thumb is placed by share of the track.
-  const place = width
-    ? { left: 0, transform: [{ translateX: Animated.multiply(position, width / options.length) }] }
-    : { left: `${(100 * chosen) / options.length}%` as const };
   return (
     <View style={styles.track}>
-      <View
-        role="tablist"
-        style={styles.options}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      >
-        <Animated.View style={[styles.thumb, { width: `${100 / options.length}%` }, place]} />
+      <View role="tablist" style={styles.options}>
+        <Glide place={chosen} style={[styles.thumb, { width: `${100 / options.length}%` }]} />
         {options.map((option) => (
           <Touchable
             key={option.value}
@@ -62,6 +56,7 @@ export function Switcher<V extends string>({ options, value, onChange }: Props<V
               ink={option.value === value ? 'onFill' : 'muted'}
               centred
               maxFontSizeMultiplier={1.4}
+              {...SHRINK_TO_FIT}
             >
               {option.label}
             </Text>

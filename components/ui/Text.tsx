@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 import type { Ink } from '@/constants/theme';
 import { TEXT_PRESETS, type TextPreset } from '@/constants/typography';
 import { themedStyles } from '@/hooks/useTheme';
 
-type Props = TextProps & { preset?: TextPreset; ink?: Ink; centred?: boolean };
+import { HostText, type HostTextProps } from './HostText';
+
+type Props = HostTextProps & { preset?: TextPreset; ink?: Ink; centred?: boolean };
 
 export const useInkStyles = themedStyles((theme) => {
   const styles = Object.entries(theme.ink).map(([ink, color]) => [ink, { color }]);
@@ -18,7 +20,7 @@ export function Text({ preset = 'body', ink = 'text', centred, style, ...props }
   const styles = useStyles();
   const inks = useInkStyles();
   return (
-    <NativeText
+    <HostText
       maxFontSizeMultiplier={2}
       style={[styles[preset], inks[ink], centred && styles.centred, style]}
       {...props}

@@ -34,7 +34,7 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.surface,
     boxShadow: theme.shadow,
   },
-  message: { flex: 1, paddingVertical: SPACE.sm },
+  message: { flex: 1, marginVertical: SPACE.sm },
 }));
 
 /** The toast that is up, and the number of sheets that would cover it. */
@@ -52,10 +52,24 @@ function Message({ message, failed, action }: ToastContent): ReactElement {
   return (
     <Row role="alert" aria-live="polite" testID="toast" style={styles.toast}>
       {failed && <Icon name="alert-circle" ink="red" />}
-      <Text preset="small" numberOfLines={failed ? undefined : 2} style={styles.message}>
+      <Text
+        preset="small"
+        numberOfLines={failed ? undefined : 3}
+        maxFontSizeMultiplier={1.4}
+        style={styles.message}
+      >
         {message}
       </Text>
-      {action && <Button kind="plain" small label={action.label} testID="toast-action" onPress={act} />}
+      {action && (
+        <Button
+          kind="plain"
+          small
+          maxFontSizeMultiplier={1.4}
+          label={action.label}
+          testID="toast-action"
+          onPress={act}
+        />
+      )}
     </Row>
   );
 }

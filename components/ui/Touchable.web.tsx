@@ -34,9 +34,10 @@ export function Touchable({
         const locationX = event.clientX - event.currentTarget.getBoundingClientRect().left;
         onPressIn({ nativeEvent: { locationX } } as GestureResponderEvent);
       }),
-    // A browser presses a button by key, and leaves every other role to the page.
     onKeyDown: (event: KeyboardEvent): void => {
-      if (role === 'button' || (event.key !== ' ' && event.key !== 'Enter')) return;
+      if (event.key !== ' ' && event.key !== 'Enter') return;
+      // A browser presses a button by key itself, but a key still held must not answer the dialog that it opened.
+      if (role === 'button' && !event.repeat) return;
       event.preventDefault();
       if (!event.repeat) onPress();
     },

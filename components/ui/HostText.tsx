@@ -1,0 +1,20 @@
+import type { TextProps } from 'react-native';
+
+export { Text as HostText } from 'react-native';
+
+/** The props that both platforms honour, or that a browser can do without. */
+export type HostTextProps = Pick<
+  TextProps,
+  | 'children'
+  | 'style'
+  | 'testID'
+  | 'numberOfLines'
+  | 'selectable'
+  | 'role'
+  | 'aria-label'
+  | 'aria-hidden'
+  | 'aria-live'
+  | 'allowFontScaling'
+  | 'adjustsFontSizeToFit'
+  | 'maxFontSizeMultiplier'
+> & { 'aria-level'?: number };
