@@ -8,6 +8,7 @@ import { useFormat } from '@/stores/locale';
 
 import { dateEntries, planEntry, sortedPlans } from './entries';
 import { EntryBlock } from './EntryBlock';
+import { fitOf, useColumnWidth } from './grid';
 import { MoreButton } from './MoreButton';
 
 const styles = StyleSheet.create({
@@ -21,6 +22,7 @@ export function AllDayCell({ day, columns }: { day: CalendarDay; columns: number
   const { t } = useTranslation();
   const words = { t, format: useFormat() };
   const alone = columns === 1;
+  const fit = fitOf(useColumnWidth(columns));
   const room = alone ? 6 : 2;
   const dates = dateEntries(day, words);
   const plans = sortedPlans(day).filter((plan) => !isTimed(plan));
@@ -35,8 +37,8 @@ export function AllDayCell({ day, columns }: { day: CalendarDay; columns: number
         <EntryBlock
           key={entry.key}
           entry={entry}
-          narrow={columns > 3}
-          lines={columns > 3 ? 2 : 1}
+          fit={fit}
+          lines={fit === 'title' ? 2 : 1}
           style={alone && styles.third}
         />
       ))}

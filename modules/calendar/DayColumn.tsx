@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 
+import { LAYOUT } from '@/constants/spacing';
 import { blocksOf, type CalendarDay } from '@/domain/calendar/days';
 import { shareWidth } from '@/domain/calendar/lanes';
 import { minutesOf } from '@/domain/dates';
@@ -11,7 +12,7 @@ import { useFormat } from '@/stores/locale';
 
 import { planEntry, sessionEntry } from './entries';
 import { EntryBlock } from './EntryBlock';
-import { offsetOf } from './grid';
+import { fitOf, offsetOf, useColumnWidth } from './grid';
 import { MoreButton } from './MoreButton';
 
 const useStyles = themedStyles((theme) => ({
@@ -50,7 +51,8 @@ export function DayColumn({ day, columns }: { day: CalendarDay; columns: number 
   const { t } = useTranslation();
   const words = { t, format: useFormat() };
   const today = useToday();
-  const mostLanes = columns === 1 ? 6 : 2;
+  const width = useColumnWidth(columns);
+  const mostLanes = columns === 1 ? 6 : Math.max(2, Math.floor(width / LAYOUT.touch));
   return (
     <View style={styles.column}>
       {shareWidth(blocksOf(day), mostLanes).map(({ item, lane, lanes }) => {
@@ -66,9 +68,9 @@ export function DayColumn({ day, columns }: { day: CalendarDay; columns: number 
         };
         if ('count' in item) return <MoreButton key={key} day={day.day} count={item.count} style={place} />;
         const entry = 'plan' in item ? planEntry(item.plan, words) : sessionEntry(item.session, words);
-        const narrow = columns * lanes > 3;
-        const lines = Math.max(1, Math.floor(narrow ? (height - 8) / 12 : (height - 24) / 19));
-        return <EntryBlock key={key} entry={entry} narrow={narrow} lines={lines} style={place} />;
+        const fit = fitOf(width / lanes);
+        const lines = Math.max(1, Math.floor(fit === 'title' ? (height - 8) / 12 : (height - 24) / 19));
+        return <EntryBlock key={key} entry={entry} fit={fit} lines={lines} style={place} />;
       })}
       {day.day === today && <NowLine />}
     </View>

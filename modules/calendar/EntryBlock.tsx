@@ -9,9 +9,9 @@ import { wash } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 
 import type { Entry } from './entries';
+import type { Fit } from './grid';
 
-/** A `narrow` block has room for its title alone. */
-type Props = { entry: Entry; narrow?: boolean; lines?: number; style?: StyleProp<ViewStyle> };
+type Props = { entry: Entry; fit?: Fit; lines?: number; style?: StyleProp<ViewStyle> };
 
 const useStyles = themedStyles(() => ({
   block: {
@@ -28,8 +28,9 @@ const useStyles = themedStyles(() => ({
   struck: { textDecorationLine: 'line-through' },
 }));
 
-export function EntryBlock({ entry, narrow, lines = 1, style }: Props): ReactElement {
+export function EntryBlock({ entry, fit = 'all', lines = 1, style }: Props): ReactElement {
   const styles = useStyles();
+  const narrow = fit === 'sign' || fit === 'title';
   const colour = useTheme().fill[entry.tone];
   const look = [
     styles.block,
@@ -47,13 +48,13 @@ export function EntryBlock({ entry, narrow, lines = 1, style }: Props): ReactEle
         maxFontSizeMultiplier={1.3}
         style={[narrow && styles.small, entry.struck && styles.struck]}
       >
-        {entry.title}
+        {fit === 'sign' ? [...entry.title][0] : entry.title}
       </Text>
       {!narrow && (
         <View style={styles.detail}>
           {icon}
           <Text preset="caption" ink="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {entry.detail}
+            {(fit === 'start' && entry.start) || entry.detail}
           </Text>
         </View>
       )}

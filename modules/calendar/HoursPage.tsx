@@ -20,7 +20,8 @@ import { useLunarText } from './useLunarText';
 
 type Props = { from: Day; to: Day; days: CalendarDay[]; onTurn: (direction: 1 | -1) => void };
 
-const MINUTES_ABOVE_NOW = 90;
+/** Above the start of this hour, so that the hour before shows with its label whole. */
+const MINUTES_ABOVE = 80;
 
 const styles = StyleSheet.create({
   head: { paddingHorizontal: LAYOUT.gutter, paddingVertical: SPACE.xs },
@@ -51,7 +52,7 @@ export function HoursPage({ from, to, days, onTurn }: Props): ReactElement {
     if (opened.current) return;
     opened.current = true;
     scroller.current?.scrollTo({
-      y: offsetOf(Math.max(0, minutesOf(wallClock().time) - MINUTES_ABOVE_NOW)),
+      y: offsetOf(Math.max(0, Math.floor(minutesOf(wallClock().time) / 60) * 60 - MINUTES_ABOVE)),
       animated: false,
     });
   };

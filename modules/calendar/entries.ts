@@ -13,6 +13,8 @@ export type Entry = {
   key: string;
   title: string;
   detail: string;
+  /** Stands for the detail where that has no room. */
+  start?: string | null;
   tone: Tone;
   icon?: IconName;
   /** What the icon says, for a screen reader. */
@@ -32,6 +34,7 @@ export function planEntry(plan: Occurrence, { t, format }: Words): Entry {
     key: plan.key,
     title: plan.title,
     detail: !isTimed(plan) ? t('dates.allDay') : to ? t('calendar.range', { from, to }) : (from ?? ''),
+    start: from,
     tone: PRIORITY_TONES[plan.priority],
     icon: plan.result ? RESULT_ICONS[plan.result] : undefined,
     state: plan.result ? t(`calendar.${plan.result}`) : undefined,
@@ -47,6 +50,7 @@ export const sessionEntry = (session: FocusSession, { t, format }: Words): Entry
   title: session.planTitle ?? t('calendar.session'),
   detail: `${format.time(session.localTime)} · ${format.duration(session.focusSeconds)}`,
   tone: 'accent',
+  start: format.time(session.localTime),
   icon: 'target',
   state: session.planTitle ? t('calendar.session') : undefined,
   testID: 'calendar-session',

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
+import { Icon } from '@/components/ui/Icon';
+import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { SPACE } from '@/constants/spacing';
+import { Touchable } from '@/components/ui/Touchable';
 import type { Countdown } from '@/domain/counters';
 import { navigate } from '@/hooks/navigation';
 import { countdownText } from '@/services/countdownText';
@@ -13,28 +14,29 @@ import { useFormat } from '@/stores/locale';
 
 import { COUNTER_ICONS } from './icons';
 
-const styles = StyleSheet.create({
-  card: { paddingVertical: SPACE.sm },
-  days: { flexShrink: 0, maxWidth: '40%', textAlign: 'right' },
-});
+const styles = StyleSheet.create({ facts: { justifyContent: 'space-between' } });
 
 export function CounterRow({ counter, date, days }: Countdown): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Card style={styles.card}>
-      <ListRow
-        testID="counter-row"
-        icon={COUNTER_ICONS[counter.type]}
-        title={counter.title}
-        line={`${t(`counters.types.${counter.type}`)} · ${format.date(date, 'shortWithYear')}`}
-        end={
-          <Text preset="strong" ink={days < 0 ? 'muted' : 'accent'} style={styles.days}>
-            {countdownText(t, days)}
-          </Text>
-        }
-        onPress={() => navigate('CounterEditor', { counterId: counter.id })}
-      />
-    </Card>
+    <Touchable testID="counter-row" onPress={() => navigate('CounterEditor', { counterId: counter.id })}>
+      <Card>
+        <Row gap="md">
+          <Icon name={COUNTER_ICONS[counter.type]} size={18} ink="accent" />
+          <Stack grow gap="xs">
+            <Text preset="strong">{counter.title}</Text>
+            <Row wrap gap="xs" style={styles.facts}>
+              <Text preset="small" ink="muted">
+                {`${t(`counters.types.${counter.type}`)} · ${format.date(date, 'shortWithYear')}`}
+              </Text>
+              <Text preset="strong" ink={days < 0 ? 'muted' : 'accent'}>
+                {countdownText(t, days)}
+              </Text>
+            </Row>
+          </Stack>
+        </Row>
+      </Card>
+    </Touchable>
   );
 }
