@@ -4,7 +4,7 @@ import { addDays, type Day, eachDay, minutesOf } from '@/domain/dates';
 import type { Counter } from '@/domain/entities/counters';
 import type { FocusSession } from '@/domain/entities/focus';
 import type { Holiday } from '@/domain/entities/holidays';
-import { type Occurrence, occurrencesBetween } from '@/domain/plans/occurrences';
+import { compareOccurrences, type Occurrence, occurrencesBetween } from '@/domain/plans/occurrences';
 import { finishedSessionsOn } from '@/domain/stats/totals';
 
 import type { Span } from './lanes';
@@ -53,6 +53,12 @@ export function calendarDays(data: Data, holidays: readonly Holiday[], from: Day
     days.get(countdownOf(counter, from).date)?.counters.push(counter);
   for (const holiday of holidays) days.get(holiday.date)?.holidays.push(holiday.name);
   return [...days.values()];
+}
+
+/** The most pressing one-off plan still open on a day: a deadline, which a daily habit must not hide. */
+export function deadlineOf({ plans }: CalendarDay): Occurrence | undefined {
+  const open = plans.filter((plan) => !plan.occurrenceDate && !plan.result);
+  return open.sort((a, b) => a.priority - b.priority || compareOccurrences(a, b))[0];
 }
 
 function spanOf(start: number, end: number): Span {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { LAYOUT } from '@/constants/spacing';
 import { blocksOf, type CalendarDay } from '@/domain/calendar/days';
@@ -12,7 +12,7 @@ import { useFormat } from '@/stores/locale';
 
 import { planEntry, sessionEntry } from './entries';
 import { EntryBlock } from './EntryBlock';
-import { fitOf, offsetOf, useColumnWidth } from './grid';
+import { fitOf, LARGEST_BLOCK_TEXT, offsetOf, useColumnWidth } from './grid';
 import { MoreButton } from './MoreButton';
 
 const useStyles = themedStyles((theme) => ({
@@ -52,6 +52,7 @@ export function DayColumn({ day, columns }: { day: CalendarDay; columns: number 
   const words = { t, format: useFormat() };
   const today = useToday();
   const width = useColumnWidth(columns);
+  const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_BLOCK_TEXT);
   const mostLanes = columns === 1 ? 6 : Math.max(2, Math.floor(width / LAYOUT.touch));
   return (
     <View style={styles.column}>
@@ -69,7 +70,8 @@ export function DayColumn({ day, columns }: { day: CalendarDay; columns: number 
         if ('count' in item) return <MoreButton key={key} day={day.day} count={item.count} style={place} />;
         const entry = 'plan' in item ? planEntry(item.plan, words) : sessionEntry(item.session, words);
         const fit = fitOf(width / lanes);
-        const lines = Math.max(1, Math.floor(fit === 'title' ? (height - 8) / 12 : (height - 24) / 19));
+        const tall = height / textScale;
+        const lines = Math.max(1, Math.floor(fit === 'title' ? (tall - 8) / 12 : (tall - 24) / 19));
         return <EntryBlock key={key} entry={entry} fit={fit} lines={lines} style={place} />;
       })}
       {day.day === today && <NowLine />}

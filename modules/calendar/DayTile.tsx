@@ -5,9 +5,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { LAYOUT, RADIUS } from '@/constants/spacing';
-import type { CalendarDay } from '@/domain/calendar/days';
+import { PRIORITY_TONES, type Tone } from '@/constants/theme';
+import { type CalendarDay, deadlineOf } from '@/domain/calendar/days';
 import { dayOfMonth } from '@/domain/dates';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
 
 import type { Words } from './entries';
 import { GoContext } from './place';
@@ -38,6 +39,7 @@ const useStyles = themedStyles((theme) => ({
   note: { fontSize: 9, lineHeight: 11, maxWidth: '100%' },
   marks: { height: 12, flexDirection: 'row', alignItems: 'center', gap: 2 },
   dot: { width: 5, height: 5, borderRadius: RADIUS.round, backgroundColor: theme.ink.accent },
+  bar: { width: 14 },
   selectedDot: { backgroundColor: theme.ink.onFill },
 }));
 
@@ -48,6 +50,7 @@ type FaceProps = {
   selected: boolean;
   today: boolean;
   plans: boolean;
+  deadline: Tone | undefined;
   sessions: boolean;
   counters: boolean;
 };
@@ -60,10 +63,12 @@ function Face({
   selected,
   today,
   plans,
+  deadline,
   sessions,
   counters,
 }: FaceProps): ReactElement {
   const styles = useStyles();
+  const { fill } = useTheme();
   const markInk = selected ? 'onFill' : 'accent';
   return (
     <>
@@ -82,7 +87,15 @@ function Face({
         </Text>
       ) : null}
       <View style={styles.marks}>
-        {plans && <View style={[styles.dot, selected && styles.selectedDot]} />}
+        {plans && (
+          <View
+            style={[
+              styles.dot,
+              deadline && [styles.bar, { backgroundColor: fill[deadline] }],
+              selected && styles.selectedDot,
+            ]}
+          />
+        )}
         {sessions && <Icon name="target" size={9} ink={markInk} />}
         {counters && <Icon name="gift" size={9} ink={markInk} />}
       </View>
@@ -97,9 +110,11 @@ export function DayTile({ day, selected, today, lunar, words: { t, format }, sha
   const total = day.plans.length;
   const done = day.plans.filter((plan) => plan.result === 'completed').length;
   const [holiday] = day.holidays;
+  const deadline = deadlineOf(day);
   const label = [
     format.date(day.day, 'long'),
     total > 0 && t('calendar.dayProgress', { done, total }),
+    deadline?.title,
     ...day.holidays,
     ...day.counters.map((counter) => counter.title),
   ];
@@ -123,6 +138,7 @@ export function DayTile({ day, selected, today, lunar, words: { t, format }, sha
         selected={selected}
         today={today}
         plans={total > 0}
+        deadline={deadline && PRIORITY_TONES[deadline.priority]}
         sessions={day.sessions.length > 0}
         counters={day.counters.length > 0}
       />

@@ -9,7 +9,7 @@ import { wash } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 
 import type { Entry } from './entries';
-import type { Fit } from './grid';
+import { type Fit, LARGEST_BLOCK_TEXT } from './grid';
 
 type Props = { entry: Entry; fit?: Fit; lines?: number; style?: StyleProp<ViewStyle> };
 
@@ -22,7 +22,7 @@ const useStyles = themedStyles(() => ({
     borderLeftWidth: 4,
     overflow: 'hidden',
   },
-  narrow: { paddingHorizontal: 2, borderRadius: RADIUS.chip, borderLeftWidth: 2 },
+  narrow: { paddingHorizontal: 1, borderRadius: RADIUS.chip, borderLeftWidth: 2 },
   small: { fontSize: 10, lineHeight: 12 },
   detail: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   struck: { textDecorationLine: 'line-through' },
@@ -45,7 +45,7 @@ export function EntryBlock({ entry, fit = 'all', lines = 1, style }: Props): Rea
       <Text
         preset={narrow ? 'caption' : 'label'}
         numberOfLines={lines}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={LARGEST_BLOCK_TEXT}
         style={[narrow && styles.small, entry.struck && styles.struck]}
       >
         {fit === 'sign' ? [...entry.title][0] : entry.title}
@@ -53,7 +53,7 @@ export function EntryBlock({ entry, fit = 'all', lines = 1, style }: Props): Rea
       {!narrow && (
         <View style={styles.detail}>
           {icon}
-          <Text preset="caption" ink="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text preset="caption" ink="muted" numberOfLines={1} maxFontSizeMultiplier={LARGEST_BLOCK_TEXT}>
             {(fit === 'start' && entry.start) || entry.detail}
           </Text>
         </View>

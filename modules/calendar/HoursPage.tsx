@@ -58,10 +58,8 @@ export function HoursPage({ from, to, days, onTurn }: Props): ReactElement {
   };
   const columns = days.length;
   const thisYear = to.slice(0, 4) === today.slice(0, 4);
-  const range = {
-    from: format.date(from, 'short'),
-    to: format.date(to, thisYear ? 'short' : 'shortWithYear'),
-  };
+  const style = thisYear ? 'short' : 'shortWithYear';
+  const range = { from: format.date(from, style), to: format.date(to, style) };
   return (
     <>
       <Stack gap="xs" style={styles.head}>
@@ -88,7 +86,7 @@ export function HoursPage({ from, to, days, onTurn }: Props): ReactElement {
       <ScrollView {...body} ref={scroller} onContentSizeChange={openNearNow}>
         <View style={styles.grid}>
           <HourRows from={from} columns={columns} />
-          <View style={styles.columns}>
+          <View testID={`calendar-columns-${columns}`} style={styles.columns}>
             {days.map((day, column) => (
               <DayColumn key={column} day={day} columns={columns} />
             ))}

@@ -5,6 +5,8 @@ import { LAYOUT } from '@/constants/spacing';
 export const HOUR_HEIGHT = 64;
 /** The column of hour labels. */
 export const GUTTER_WIDTH = 56;
+/** The grid does not grow with the text, so the text on it grows only this far. */
+export const LARGEST_BLOCK_TEXT = 1.3;
 
 export const offsetOf = (minutes: number): number => (minutes * HOUR_HEIGHT) / 60;
 

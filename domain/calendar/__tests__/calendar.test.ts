@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { aPlan, aSeries, aSession, dataWith } from '@/testing/records';
 
-import { blocksOf, calendarDays } from '../days';
+import { blocksOf, calendarDays, deadlineOf } from '../days';
 import { shareWidth } from '../lanes';
 import { chineseLunarText, lunarDateOf } from '../lunar';
 import { pageAround, turnPage } from '../pages';
@@ -98,4 +98,17 @@ test('lunar dates, with leap months, in the regions that share the Chinese calen
     null,
   ]);
   expect(lunarDateOf('2200-01-01', 'CN')).toBeNull();
+});
+
+test('a day’s deadline is its most pressing one-off plan that is still open', () => {
+  const date = '2027-01-22';
+  const data = dataWith(aSeries({ date: '2027-01-01', priority: 1 }), {
+    plans: [
+      aPlan({ date, title: 'Laundry', priority: 4 }),
+      aPlan({ date, title: 'Midterm', priority: 2 }),
+      aPlan({ date, title: 'Handed in', priority: 1, status: 'done' }),
+    ],
+  });
+  const days = calendarDays(data, [], '2027-01-21', date);
+  expect(days.map((day) => deadlineOf(day)?.title)).toEqual([undefined, 'Midterm']);
 });
