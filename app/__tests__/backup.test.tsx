@@ -201,7 +201,7 @@ describe('the user is told of', () => {
     await act(async () => void commit({ put: { plans: [aPlan({ title: 'Late' })] } }));
     await wait();
     expect(screen.getByTestId('save-failed')).toBeTruthy();
-    await tapText('Try again');
+    await wait(3000);
     expect(screen.queryByTestId('save-failed')).toBeNull();
     expect([...(await stored()).values()].join()).toContain('Late');
   });

@@ -15,14 +15,26 @@ export type Scanner = { write(bytes: Uint8Array): void; end(): void };
 
 const PATHS = ['$.schemaVersion', '$.exportedAt', '$.settings', ...LISTS.map((name) => `$.${name}.*`)];
 
+const SHORT_RUN_BYTES = 256;
+
+/**
+ * The library decodes a string in runs, each all ASCII or all not. Its own decoder takes U+FEFF at the start of a run
+ * for a byte-order mark, and is the slowest step of an import, being called for every id and timestamp.
+ */
+function runDecoder(): { decode(run: Uint8Array): string } {
+  const decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
+  return {
+    decode: (run) =>
+      run.length <= SHORT_RUN_BYTES && (run[0] ?? 0) < 0x80
+        ? Reflect.apply(String.fromCharCode, null, run)
+        : decoder.decode(run),
+  };
+}
+
 /** Hands over an archive's values as its bytes arrive, holding one at a time. Throws an `ArchiveFault`. */
 export function scanArchive({ JSONParser, TokenType }: ParserLibrary, visitor: Visitor): Scanner {
   const parser = new JSONParser({ paths: PATHS, keepStack: false });
-  // The library decodes a string in runs, and would take U+FEFF at the start of each for a byte-order mark.
-  Reflect.get(parser, 'tokenizer').bufferedString.decoder = new TextDecoder('utf-8', {
-    fatal: true,
-    ignoreBOM: true,
-  });
+  Reflect.get(parser, 'tokenizer').bufferedString.decoder = runDecoder();
   let began = false;
   let depth = 0;
   let lastString = '';

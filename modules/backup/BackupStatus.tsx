@@ -1,4 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
+import type { TFunction } from 'i18next';
+import { type ComponentProps, type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
@@ -9,33 +10,25 @@ import { ARCHIVE_LIMITS } from '@/domain/backup/archive';
 import { clearBackupOutcome, type Outcome, useBackupStatus } from '@/stores/backup';
 
 const LIMIT_VALUES = { gigabytes: ARCHIVE_LIMITS.fileBytes / 1e9, records: ARCHIVE_LIMITS.records };
+const SUCCESS = { tone: 'green', icon: 'check-circle' } as const;
+const FAILURE = { tone: 'red', testID: 'backup-error' } as const;
 
-function OutcomeBanner({ outcome }: { outcome: Outcome }): ReactElement {
-  const { t } = useTranslation();
+function bannerOf(outcome: Outcome, t: TFunction): ComponentProps<typeof Banner> {
   switch (outcome.kind) {
     case 'refused': {
       const { kind, place, value } = outcome.fault;
       const cause = t(`backup.faults.${kind}`, { place, value, ...LIMIT_VALUES });
-      return <Banner tone="red" testID="backup-error" message={`${cause}\n${t('backup.unchanged')}`} />;
+      return { ...FAILURE, message: `${cause}\n${t('backup.unchanged')}` };
     }
     case 'exportFailed':
     case 'restoreFailed':
-      return <Banner tone="red" testID="backup-error" message={t(`backup.${outcome.kind}`)} />;
+      return { ...FAILURE, message: t(`backup.${outcome.kind}`) };
     case 'exported':
-      return outcome.lost > 0 ? (
-        <Banner testID="backup-exported" message={t('backup.exportedWithout', { lost: outcome.lost })} />
-      ) : (
-        <Banner tone="green" icon="check-circle" testID="backup-exported" message={t('backup.exported')} />
-      );
+      return outcome.lost > 0
+        ? { testID: 'backup-exported', message: t('backup.exportedWithout', { lost: outcome.lost }) }
+        : { ...SUCCESS, testID: 'backup-exported', message: t('backup.exported') };
     default:
-      return (
-        <Banner
-          tone="green"
-          icon="check-circle"
-          testID="backup-restored"
-          message={t(`backup.${outcome.kind}`)}
-        />
-      );
+      return { ...SUCCESS, testID: 'backup-restored', message: t(`backup.${outcome.kind}`) };
   }
 }
 
@@ -44,7 +37,7 @@ export function BackupStatus(): ReactElement | null {
   const { t } = useTranslation();
   const { progress, outcome } = useBackupStatus();
   useEffect(() => clearBackupOutcome, []);
-  if (!progress) return outcome && <OutcomeBanner outcome={outcome} />;
+  if (!progress) return outcome && <Banner {...bannerOf(outcome, t)} onClose={clearBackupOutcome} />;
   const label = t(`backup.${progress.stage}`);
   return (
     <Stack testID="backup-progress">

@@ -17,6 +17,11 @@ type Props = {
 function Crashed({ rescue, onRetry }: { rescue: ReactNode; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   const [rescuing, setRescuing] = useState(false);
+  const openBackup = (): void => {
+    navigate('Backup');
+    // This may be the Backup screen itself, which failed to load.
+    onRetry();
+  };
   return (
     <Trouble
       testID="crashed"
@@ -33,7 +38,7 @@ function Crashed({ rescue, onRetry }: { rescue: ReactNode; onRetry: () => void }
           label={t('backup.export')}
           icon="upload"
           testID="crash-export"
-          onPress={() => (rescue ? setRescuing(true) : navigate('Backup'))}
+          onPress={rescue ? () => setRescuing(true) : openBackup}
         />
       )}
       {!rescue && <Button kind="plain" label={t('common.back')} onPress={goBack} />}

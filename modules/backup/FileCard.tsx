@@ -11,8 +11,6 @@ import { useToday } from '@/stores/clock';
 import { useDataStore } from '@/stores/data';
 import { useFormat } from '@/stores/locale';
 
-import { BackupStatus } from './BackupStatus';
-
 export function FileCard(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -45,7 +43,6 @@ export function FileCard(): ReactElement {
         disabled={busy}
         onPress={() => restoreBackup()}
       />
-      <BackupStatus />
       {canUndo && (
         <ListRow
           icon="rotate-ccw"

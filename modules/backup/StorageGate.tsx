@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { tabs } from '@/services/storage/tabs';
 import { StorageClosed } from '@/services/storage/values';
 import { allowOpeningWithoutUnreadable } from '@/stores/data';
+import { applyLocale } from '@/stores/locale';
 
 import { confirmGoingOn } from './confirmGoingOn';
 import { Trouble } from './Trouble';
@@ -23,7 +24,10 @@ export function StorageGate({ open, children }: Props): ReactNode {
       () => setStatus('open'),
       (error: unknown) => setStatus(error instanceof StorageClosed ? error.reason : 'failed'),
     );
-    return tabs.onWaiting(() => setStatus((now) => (now === 'opening' ? 'otherTab' : now)));
+    // The settings are with the other tab, so the device's language stands in.
+    return tabs.onWaiting(
+      () => void applyLocale().then(() => setStatus((now) => (now === 'opening' ? 'otherTab' : now))),
+    );
   }, [open, attempt]);
 
   const retry = (): void => {

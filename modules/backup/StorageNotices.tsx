@@ -8,7 +8,7 @@ import { LAYOUT, SPACE } from '@/constants/spacing';
 import { navigate } from '@/hooks/navigation';
 import { themedStyles } from '@/hooks/useTheme';
 import { tabs } from '@/services/storage/tabs';
-import { flushData, useDataStore } from '@/stores/data';
+import { useDataStore } from '@/stores/data';
 
 const useStyles = themedStyles((theme) => ({
   strip: { backgroundColor: theme.canvas, zIndex: 1 },
@@ -18,7 +18,6 @@ const useStyles = themedStyles((theme) => ({
     alignSelf: 'center',
     paddingHorizontal: LAYOUT.gutter,
     paddingVertical: SPACE.sm,
-    gap: SPACE.sm,
   },
 }));
 
@@ -43,15 +42,10 @@ export function StorageNotices(): ReactElement | null {
   return (
     <View style={[styles.strip, insets]}>
       <View style={styles.column}>
-        {saveFailing && (
-          <Banner
-            tone="red"
-            testID="save-failed"
-            message={t('storage.saveFailed')}
-            action={{ label: t('common.retry'), onPress: () => void flushData() }}
-          />
-        )}
-        {setAside && (
+        {/* One at a time, so that a small screen stays usable. A failing save is retried unasked. */}
+        {saveFailing ? (
+          <Banner tone="red" testID="save-failed" message={t('storage.saveFailed')} />
+        ) : (
           <Banner
             testID="set-aside"
             message={t('storage.setAside')}

@@ -9,7 +9,7 @@ import { SPACE } from '@/constants/spacing';
 
 type Props = { icon: IconName; title: string; line: string; testID: string; children: ReactNode };
 
-const styles = StyleSheet.create({ clear: { marginTop: SPACE.huge * 2 } });
+const styles = StyleSheet.create({ clear: { marginTop: SPACE.xxl } });
 
 /** A whole screen that says what stopped the app. The children are the ways on. */
 export function Trouble({ testID, children, ...texts }: Props): ReactElement {

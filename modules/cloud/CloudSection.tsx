@@ -16,7 +16,6 @@ import { updateDevice, useDataStore } from '@/stores/data';
 
 import { deleteAccount, signIn, signOut } from './account';
 import { backUpNow } from './backups';
-import { CloudStatus } from './CloudStatus';
 import { useCloudStatus } from './status';
 import { Versions } from './Versions';
 
@@ -55,7 +54,6 @@ export function CloudSection(): ReactElement {
               onPress={() => signIn(provider)}
             />
           ))}
-        <CloudStatus />
       </Card>
     );
 
@@ -70,7 +68,6 @@ export function CloudSection(): ReactElement {
           disabled={busy}
           onPress={backUpNow}
         />
-        <CloudStatus />
         <SwitchRow
           icon="refresh-cw"
           title={t('cloud.automatic')}
