@@ -1,4 +1,4 @@
-import { focusSetupSchema, MOST_MINUTES, MOST_ROUNDS } from '@/domain/entities/focus';
+import { MOST_MINUTES, MOST_ROUNDS } from '@/domain/entities/focus';
 
 export const PRESET_MINUTES = [15, 25, 45];
 
@@ -7,9 +7,12 @@ export type LengthField =
 
 export const mostOf = (field: LengthField): number => (field === 'rounds' ? MOST_ROUNDS : MOST_MINUTES);
 
-/** The typed number, or null where the field cannot have it. Japanese and Chinese keyboards type full-width digits. */
-export function parseLength(field: LengthField, text: string): number | null {
+/** A typed whole number from 1 to `most`, or null. Japanese and Chinese keyboards type full-width digits. */
+export function parseCount(text: string, most: number): number | null {
   const digits = text.normalize('NFKC').trim();
-  if (!/^\d+$/.test(digits)) return null;
-  return focusSetupSchema.shape[field].safeParse(Number(digits)).data ?? null;
+  const count = /^\d+$/.test(digits) ? Number(digits) : 0;
+  return count >= 1 && count <= most ? count : null;
 }
+
+export const parseLength = (field: LengthField, text: string): number | null =>
+  parseCount(text, mostOf(field));

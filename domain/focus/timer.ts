@@ -18,7 +18,7 @@ export const linkTo = (occurrence: Occurrence | null): PlanLink =>
 
 export const isRest = (phase: Phase): boolean => phase === 'shortRest' || phase === 'longRest';
 
-export function lengthOf(setup: FocusSetup, phase: Phase): number {
+function lengthOf(setup: FocusSetup, phase: Phase): number {
   if (setup.mode === 'countup') return LONGEST_PHASE;
   if (setup.mode === 'countdown') return setup.countdownMinutes * MINUTE;
   if (phase === 'waiting') return LONGEST_WAIT;

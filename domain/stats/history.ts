@@ -1,6 +1,7 @@
 import type { Data } from '@/domain/data/data';
 import { addDays, type Day, eachDay, SECOND, toTimestamp } from '@/domain/dates';
 import type { FocusSession } from '@/domain/entities/focus';
+import { parseCount } from '@/domain/focus/lengths';
 import { findOccurrence, type Occurrence } from '@/domain/plans/occurrences';
 import { compareText } from '@/domain/text';
 
@@ -44,9 +45,8 @@ export const longestShortening = (session: FocusSession): number => Math.ceil(se
 
 /** Cuts focus time off the end, with its share of the rounds. Null unless the text is a shorter whole number of minutes. */
 export function shortenTo(session: FocusSession, typed: string): SessionEdit | null {
-  const digits = typed.normalize('NFKC').trim();
-  const minutes = /^\d+$/.test(digits) ? Number(digits) : 0;
-  if (minutes < 1 || minutes > longestShortening(session)) return null;
+  const minutes = parseCount(typed, longestShortening(session));
+  if (minutes === null) return null;
   const focusSeconds = minutes * 60;
   const cut = (session.focusSeconds - focusSeconds) * SECOND;
   const { startedAt, endedAt } = session;

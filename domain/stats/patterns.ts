@@ -11,7 +11,7 @@ const DAY_SECONDS = 24 * HOUR_SECONDS;
 
 export type WeekPattern = { from: Day; seconds: number; completed: number; failed: number };
 
-export type Patterns = {
+type Patterns = {
   from: Day;
   to: Day;
   /** Focus seconds, from midnight. */

@@ -40,7 +40,7 @@ export const planTitleOf = (data: Data, session: FocusSession): string | null =>
 export type PlanTotal = { title: string | null; seconds: number };
 
 /** Longest first. Plans go by their present name, so a renamed plan or a split series stays one line. */
-export function totalsByPlan(data: Data, sessions: readonly FocusSession[]): PlanTotal[] {
+function totalsByPlan(data: Data, sessions: readonly FocusSession[]): PlanTotal[] {
   const totals = new Map<string | null, number>();
   for (const { planId, planTitle, focusSeconds } of sessions) {
     const title = (planId ? data.plans.get(planId)?.title : null) ?? planTitle;
@@ -49,7 +49,7 @@ export function totalsByPlan(data: Data, sessions: readonly FocusSession[]): Pla
   return [...totals].map(([title, seconds]) => ({ title, seconds })).sort((a, b) => b.seconds - a.seconds);
 }
 
-export type DayTotal = { day: Day; seconds: number };
+type DayTotal = { day: Day; seconds: number };
 
 export const totalsByDay = (data: Data, { from, to }: Period): DayTotal[] =>
   eachDay(from, to).map((day) => ({ day, seconds: focusSecondsBetween(data, day, day) }));

@@ -7,7 +7,7 @@ import { charactersOf, fitsLength } from '@/domain/text';
 import { onBackground } from '@/services/appState';
 import { editSession } from '@/stores/sessions';
 
-export type Reflection = { text: string; tooLong: boolean; change(text: string): void; flush(): void };
+type Reflection = { text: string; tooLong: boolean; change(text: string): void; flush(): void };
 
 const PAUSE_MS = 250;
 const LONGEST_UNSAVED_MS = 1000;
