@@ -9,6 +9,7 @@ import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { LAYOUT, RADIUS, SPACE } from '@/constants/spacing';
 import { useClearance } from '@/hooks/useClearance';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { finishGuide, nextStep, type Step, STEPS } from './progress';
@@ -54,8 +55,10 @@ export function Tip({ step, anchor }: { step: Step; anchor: Anchor }): ReactElem
   const [frameHeight, setFrameHeight] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
   const box = useAnchorBox(anchor, frame);
-  // The editor has no tab bar or "+" to stay clear of.
-  const bottom = bottomFor(box, step === 'save' ? tabBar : content + SPACE.sm, cardHeight, frameHeight);
+  const keyboard = useKeyboardHeight();
+  // The editor has no tab bar or "+" to stay clear of, but its title raises the keyboard.
+  const usual = step === 'save' ? Math.max(tabBar, keyboard + SPACE.sm) : content + SPACE.sm;
+  const bottom = bottomFor(box, usual, cardHeight, frameHeight);
   return (
     <View
       ref={setFrame}

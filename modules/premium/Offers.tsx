@@ -32,8 +32,6 @@ export function Offers({ busy, disabled, onBuy }: Props): ReactElement {
         {offers.map(({ productId, price }) => (
           <ChoiceRow
             key={productId}
-            icon={productId === chosen.productId ? 'check-circle' : 'circle'}
-            end={null}
             title={t(`premium.${productId}`)}
             line={t(`premium.${productId}Price`, { price })}
             selected={productId === chosen.productId}

@@ -26,7 +26,12 @@ const LOOKS = {
 
 const useStyles = themedStyles((theme) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  tile: { paddingVertical: SPACE.md, paddingHorizontal: 2, alignItems: 'center' },
+  tile: {
+    paddingVertical: SPACE.md,
+    paddingHorizontal: SPACE.xs,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   selected: { borderColor: theme.fill.accent, backgroundColor: wash(theme.fill.accent) },
   badge: { padding: SPACE.sm, borderRadius: 10, marginBottom: SPACE.sm },
 }));

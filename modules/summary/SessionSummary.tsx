@@ -1,6 +1,6 @@
-import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, type View } from 'react-native';
+import type { View } from 'react-native';
 
 import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { Banner } from '@/components/ui/Banner';
@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
 import { SwitchRow } from '@/components/ui/ListRow';
-import { useBodyProps } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { LIMITS } from '@/constants/limits';
 import type { FocusSession } from '@/domain/entities/focus';
@@ -28,24 +28,14 @@ import { useReflection } from './useReflection';
 /** A saved session, just ended or from history. Each change to it is saved as it is made. */
 export function SessionSummary({ session }: { session: FocusSession }): ReactElement {
   const { t } = useTranslation();
-  const bodyProps = useBodyProps();
-  const body = useRef<ScrollView>(null);
   const picture = useRef<View>(null);
   const field = useRef<ComponentRef<typeof TextField>>(null);
-  const reflectionTop = useRef(0);
   const [quoted, setQuoted] = useState(false);
   const reflection = useReflection(session);
   const allowLeaving = useLeaveGuard(reflection.tooLong);
   const image = useExport(() => shareViewImage(picture, `focus-${session.localDate}.png`));
   const counted = isCounted(session);
   const quote = reflection.text.trim();
-
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (field.current?.isFocused()) body.current?.scrollTo({ y: reflectionTop.current });
-    });
-    return () => subscription.remove();
-  }, []);
 
   const save = (): void => {
     reflection.flush();
@@ -64,16 +54,11 @@ export function SessionSummary({ session }: { session: FocusSession }): ReactEle
       <Header back title={t('session.title')}>
         <Button small label={t('common.save')} feel="success" testID="summary-save" onPress={save} />
       </Header>
-      <ScrollView ref={body} {...bodyProps}>
+      <ScrollBody>
         {!counted && <Banner icon="info" message={t('session.tooShort')} testID="summary-not-counted" />}
         <SummaryCard ref={picture} session={session} quote={quoted ? quote : ''} />
         <CheckInOffer session={session} />
-        <Card
-          title={t('session.howWasIt')}
-          onLayout={(event) => {
-            reflectionTop.current = event.nativeEvent.layout.y;
-          }}
-        >
+        <Card title={t('session.howWasIt')}>
           <RatingInput value={session.rating} onChange={(rating) => editSession(session.id, { rating })} />
           <TextField
             ref={field}
@@ -111,7 +96,7 @@ export function SessionSummary({ session }: { session: FocusSession }): ReactEle
             onPress={remove}
           />
         </AfterFirstFrame>
-      </ScrollView>
+      </ScrollBody>
     </>
   );
 }

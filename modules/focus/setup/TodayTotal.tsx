@@ -15,7 +15,7 @@ import { useFormat } from '@/stores/locale';
 const useStyles = themedStyles((theme) => ({
   capsule: {
     minHeight: LAYOUT.touch,
-    maxWidth: '55%',
+    maxWidth: '50%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
@@ -20,13 +20,14 @@ const styles = StyleSheet.create({
 export function Controls(): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const { command, ...main } = useMainControl();
   return (
     <Row gap="md" style={[styles.row, { paddingBottom: bottom + SPACE.lg }]}>
       <Button {...main} testID={`timer-${command}`} style={styles.main} />
       <Button
         kind="secondary"
-        icon="square"
+        icon={width < 360 ? undefined : 'square'}
         label={t('timer.end')}
         feel="success"
         testID="timer-end"
