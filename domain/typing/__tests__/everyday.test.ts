@@ -145,3 +145,37 @@ table(
   Feed cat every morning and evening
 `,
 );
+
+table(
+  'timetables',
+  `
+  Chem 101 MWF 10-11am => Chem 101 | 01-13 10:00-11:00 weekly on 1,3,5
+  Chem 101 MWF 10-10:50 => Chem 101 | 01-13 10:00-10:50 weekly on 1,3,5
+  Calculus TTh 2pm until May 7 => Calculus | 01-14 14:00 weekly on 2,4 until 05-07
+  Calculus Tu/Th 2-3:15pm => Calculus | 01-14 14:00-15:15 weekly on 2,4
+  Spanish M/W/F => Spanish | 01-13 weekly on 1,3,5
+  Run on mwf => Run | 01-13 weekly on 1,3,5
+  Physics MW 1pm room 12 => Physics room 12 | 01-13 13:00 weekly on 1,3
+  Swim every TR => Swim | 01-14 weekly on 2,4
+  Shift M-F 5-9pm => Shift | 01-13 17:00-21:00 weekly on 1,2,3,4,5
+  Gym mon/wed/fri => Gym | 01-13 weekly on 1,3,5
+  Gym Mon, Wed and Fri at 7am => Gym | 01-15 07:00 weekly on 1,3,5
+  Bio lecture tue/thu 9:30am => Bio lecture | 01-14 09:30 weekly on 2,4
+  CHEM 101 lecture MWF 9-9:50am Room 204 => CHEM 101 lecture Room 204 | 01-15 09:00-09:50 weekly on 1,3,5
+  Physics Mon Wed 10am => Physics | 01-13 10:00 weekly on 1,3
+  Calc II every Tue/Thu 11-12:15 Hall B => Calc II Hall B | 01-14 11:00-12:15 weekly on 2,4
+  Calc II TTh 11:00-12:15 Hall B => Calc II Hall B | 01-14 11:00-12:15 weekly on 2,4
+  MTH 101 at 3pm => MTH 101 | 01-13 15:00
+  Convert 5 MW to horsepower
+  Order THF
+  Drop the MWF section
+  Find an MWF class
+  Dentist tue/thu 3pm
+  Lab tue/wed 3pm
+  Conference mon/tue/wed
+  Exams mon/wed/fri
+  Gym mon/wed/fri next week => Gym mon/wed/fri | 01-18
+  Call mon, wed or fri at 3pm
+  Calculus MWF or TTh 2pm
+`,
+);

@@ -4,6 +4,7 @@ import { DOUBT, type Hit, type Scanner, type Verdict, wholeWords } from '../scan
 import type { Phrase, ReadOptions, RepeatValue } from '../types';
 import { afterSubject, endingIn, standsApart, stopsHere } from './context';
 import { DAY_FORMS, dayOf, NAMED_DAY } from './days';
+import { takeTimetable } from './timetable';
 import {
   COUNT,
   countOf,
@@ -163,6 +164,7 @@ export function takeRepeat(scanner: Scanner, options: ReadOptions): Phrase<Repea
     ...scanner.take(ON_WEEKDAYS, checked(readWeekdays)),
     ...scanner.take(BY_UNIT, checked(readUnit)),
     ...scanner.take(PLURAL, checked(readPlural)),
+    ...takeTimetable(scanner),
   ]);
   const end = repeat && takeEnd(scanner, options);
   if (!repeat || !end) return repeat;

@@ -88,10 +88,12 @@ function readRange({ groups, before, after }: Hit, dated: boolean): TimeValue | 
   if (REARRANGING.test(before) && link === ' to ') return null;
   if (!from.named && !to.named) {
     const clocks = /:[0-5][05]$/.test(first) || /:[0-5][05]$/.test(second);
+    const followsDay = before.endsWith(`${TAKEN} `);
     const placed = lead
       ? dated && !afterLabel(before) && !MEASURING.test(before)
-      : before.endsWith(`${TAKEN} `) || (dated && afterActivity(before));
-    if (!(clocks || placed) || !stopsHere(after) || /\./.test(first + second)) return null;
+      : followsDay || (dated && afterActivity(before));
+    const ends = stopsHere(after) || (clocks && followsDay);
+    if (!(clocks || placed) || !ends || /\./.test(first + second)) return null;
   }
   const time = joinReadings(from, to);
   return time.start === time.end ? null : time;
