@@ -1,8 +1,6 @@
 import { expect, openApp, shown, shownText, test } from './app';
 import { savePlan, startPlan } from './steps/editor';
 
-const ON_THE_TITLE = { position: { x: 20, y: 14 } };
-
 test('Enter applies what the title says, even before its reader has loaded', async ({ page }) => {
   let deliver = () => {};
   const asked = new Promise<void>((resolve) => (deliver = resolve));
@@ -12,7 +10,7 @@ test('Enter applies what the title says, even before its reader has loaded', asy
   await page.keyboard.press('Enter');
   await page.keyboard.press('Enter');
   deliver();
-  await shown(shown(page, 'quadrant-1'), 'plan-open').click(ON_THE_TITLE);
+  await shown(shown(page, 'quadrant-1'), 'plan-open').click();
   await expect(shown(page, 'plan-title')).toHaveValue('Essay draft');
   await expect(shown(page, 'plan-date')).toContainText('Tomorrow');
   await expect(shown(page, 'plan-time')).toContainText(/3:00\sPM/);
@@ -36,9 +34,24 @@ test('steps are typed one after another and dragged into order, and a day is pic
   await page.mouse.move(last.x + 20, last.y + 30, { steps: 12 });
   await page.mouse.up();
   await savePlan(page);
-  await shown(page, 'plan-open').click(ON_THE_TITLE);
+  await shown(page, 'plan-open').click();
   await expect.poll(titles).toEqual(['Revise', 'Rest', 'Read']);
   await expect(shown(page, 'plan-date')).toContainText('Thu, Jan 28');
+});
+
+test('a step held at the edge scrolls the page with it', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 500 });
+  await openApp(page);
+  await startPlan(page, 'Exam');
+  await shown(page, 'step-add').click();
+  await page.keyboard.type('ABCDEFGHIJKL'.split('').join('\n'));
+  await expect(shown(page, 'step-title')).toHaveCount(12);
+  await shown(page, 'step-handle').last().hover();
+  await page.mouse.down();
+  await page.mouse.move(350, 65, { steps: 12 });
+  await expect(shown(page, 'plan-time')).toBeInViewport();
+  await page.mouse.up();
+  await expect(shown(page, 'step-title').first()).toHaveValue('L');
 });
 
 test('a title of 200 characters fits at 320 wide, and a longer one is refused but kept', async ({ page }) => {

@@ -15,6 +15,7 @@ import { newId } from '@/services/ids';
 
 import { StepRow } from './StepRow';
 import type { FieldProps } from './useDraft';
+import type { EdgeScroll } from './useEdgeScroll';
 import { useReorder } from './useReorder';
 
 const useStyles = themedStyles((theme) => ({
@@ -25,16 +26,20 @@ const useStyles = themedStyles((theme) => ({
   hint: { paddingBottom: SPACE.md },
 }));
 
-export function StepsCard({ draft, tooLong, onChange }: FieldProps & { tooLong?: string[] }): ReactElement {
+type Props = FieldProps & { tooLong?: string[]; page: EdgeScroll };
+
+export function StepsCard({ draft, tooLong, page, onChange }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const [added, setAdded] = useState<string | null>(null);
   const [open, setOpen] = useState<string | null>(null);
   const { steps } = draft;
+  const written = steps.filter(({ title }) => title.trim());
   const full = steps.length >= LIMITS.stepsPerPlan;
   const move = (from: number, to: number): void => onChange({ steps: reordered(steps, from, to) });
   const reorder = useReorder(
     steps.map(({ id }) => id),
+    page,
     move,
   );
 
@@ -58,7 +63,10 @@ export function StepsCard({ draft, tooLong, onChange }: FieldProps & { tooLong?:
         <ListRow
           icon="list"
           title={t('steps.title')}
-          value={t('steps.progress', { done: steps.filter(({ done }) => done).length, total: steps.length })}
+          value={t('steps.progress', {
+            done: written.filter(({ done }) => done).length,
+            total: written.length,
+          })}
         />
       )}
       <GestureHandlerRootView style={styles.list}>
