@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,7 +31,10 @@ export function PlanPicker({ selected, onPick, onClose }: Props): ReactElement {
   const data = useTables('plans', 'repeatRules', 'overrides', 'checkIns');
   const [query, setQuery] = useState('');
   const searching = query.trim() !== '';
-  const choices = searching ? searchPlans(data, query, clock) : currentChoices(data, clock);
+  // The sheet rises first, and its list follows.
+  const wanted = useDeferredValue<string | null>(query, null);
+  const choices =
+    wanted === null ? [] : wanted.trim() ? searchPlans(data, wanted, clock) : currentChoices(data, clock);
   const pick = (occurrence: Occurrence | null): void => {
     onPick(occurrence);
     onClose();
@@ -81,7 +84,7 @@ export function PlanPicker({ selected, onPick, onClose }: Props): ReactElement {
           />
         ))}
       </View>
-      {choices.length === 0 && (
+      {wanted !== null && choices.length === 0 && (
         <Text ink="muted" centred>
           {t(searching ? 'planPicker.noMatch' : 'planPicker.empty')}
         </Text>

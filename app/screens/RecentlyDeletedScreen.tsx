@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '@/components/ui/Header';
-import { Screen, ScrollBody } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import { LIMITS } from '@/constants/limits';
+import { Screen } from '@/components/ui/Screen';
 import { DeletedMemos } from '@/modules/memos/DeletedMemos';
 import { DeletedPlans } from '@/modules/plans/DeletedPlans';
 
@@ -13,13 +11,9 @@ export function RecentlyDeletedScreen(): ReactElement {
   return (
     <Screen>
       <Header back title={t('recentlyDeleted.title')} />
-      <ScrollBody>
-        <Text preset="small" ink="muted">
-          {t('recentlyDeleted.line', { days: LIMITS.daysInRecentlyDeleted })}
-        </Text>
-        <DeletedPlans />
+      <DeletedPlans>
         <DeletedMemos />
-      </ScrollBody>
+      </DeletedPlans>
     </Screen>
   );
 }

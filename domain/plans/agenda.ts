@@ -1,6 +1,6 @@
 import type { Data } from '@/domain/data/data';
-import { addDays, type Day, eachDay, instantOf } from '@/domain/dates';
-import type { CheckIn, Plan } from '@/domain/entities/plans';
+import { addDays, type Day, eachDay, instantOf, toTimestamp } from '@/domain/dates';
+import type { CheckIn, Plan, Priority } from '@/domain/entities/plans';
 import { compareText } from '@/domain/text';
 
 import { isOpen, isPast, movedOccurrences, pastOccurrences } from './missed';
@@ -23,13 +23,14 @@ export type Outlook = {
 };
 
 export function outlookOf(clock: WallClock, dayCount: number = 1): Outlook {
-  const [start, end] = [instantOf(clock.today), instantOf(addDays(clock.today, 1))];
+  const start = toTimestamp(instantOf(clock.today));
+  const end = toTimestamp(instantOf(addDays(clock.today, 1)));
   const lastDay = addDays(clock.today, dayCount - 1);
   return {
     clock,
     days: eachDay(clock.today, lastDay),
     lastDay,
-    tappedToday: ({ at }) => Date.parse(at) >= start && Date.parse(at) < end,
+    tappedToday: ({ at }) => at >= start && at < end,
   };
 }
 
@@ -121,6 +122,23 @@ export const compareAgendaItems = (a: AgendaItem, b: AgendaItem): number =>
   GROUP_ORDER[a.group] - GROUP_ORDER[b.group] ||
   (a.group === 'overdue' ? compareText(b.occurrence.date ?? '', a.occurrence.date ?? '') : 0) ||
   compareOccurrences(a.occurrence, b.occurrence);
+
+/** The items by a small whole rank, in one pass. Equals keep their order. */
+export function ranked(items: readonly AgendaItem[], rankOf: (item: AgendaItem) => number): AgendaItem[] {
+  const ranks: AgendaItem[][] = [];
+  for (const item of items) (ranks[rankOf(item)] ??= []).push(item);
+  return ranks.flat();
+}
+
+/** One priority's part of a sorted agenda, with the `sunk` keys at the end of their group. */
+export function quadrantItems(
+  items: readonly AgendaItem[],
+  priority: Priority,
+  sunk: ReadonlySet<string>,
+): AgendaItem[] {
+  const own = items.filter(({ occurrence }) => occurrence.priority === priority && !occurrence.skipped);
+  return ranked(own, ({ group, occurrence }) => 2 * GROUP_ORDER[group] + Number(sunk.has(occurrence.key)));
+}
 
 export type Agenda = Record<AgendaGroup, Occurrence[]>;
 

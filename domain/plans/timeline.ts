@@ -1,6 +1,6 @@
 import type { Day } from '@/domain/dates';
 
-import type { AgendaItem } from './agenda';
+import { type AgendaItem, ranked } from './agenda';
 import type { Occurrence, WallClock } from './occurrences';
 
 /** The Timeline lists every occurrence for this many days; beyond them, a series shows only if it has none nearer. */
@@ -13,13 +13,20 @@ export type TimelineMark =
 
 export type TimelineLine = AgendaItem | TimelineMark;
 
+/** Only the first few overdue rows show, and a habit missed yesterday must not hide last week's deadline. */
+const urgencyOf = ({ occurrence }: AgendaItem): number =>
+  2 * occurrence.priority + (occurrence.occurrenceDate ? 1 : 0);
+
 /** The agenda as the Timeline's lines: overdue, today with the now marker, each later day, then the undated. */
 export function timelineLines(
   items: readonly AgendaItem[],
   { today, time }: WallClock,
   overdueRows: number,
 ): TimelineLine[] {
-  const overdue = items.filter(({ group }) => group === 'overdue');
+  const overdue = ranked(
+    items.filter(({ group }) => group === 'overdue'),
+    urgencyOf,
+  );
   const todays = items.filter(({ group }) => group === 'today');
   const begun = todays.filter(
     ({ occurrence }) => occurrence.date !== today || (occurrence.startTime ?? '') <= time,

@@ -8,7 +8,7 @@ import { RowAction } from '@/components/RowAction';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { LAYOUT, SPACE } from '@/constants/spacing';
+import { SPACE } from '@/constants/spacing';
 import { daysBetween } from '@/domain/dates';
 import type { AgendaItem } from '@/domain/plans/agenda';
 import { isOverdue, type Occurrence } from '@/domain/plans/occurrences';
@@ -21,19 +21,17 @@ import { MissedButton, MissedWords } from './MissedButton';
 import { openSheet } from './openSheet';
 import { isMissedRow } from './useAgenda';
 
-/** How far the title's touch area reaches under the line of buttons, which makes it 44 tall in a short row. */
-const REACH = 20;
+/** Two lines of title. It is taller than the buttons' line, so the middle of a row opens the plan. */
+const TITLE_HEIGHT = 46;
 
 const useStyles = themedStyles((theme) => ({
   row: { borderTopWidth: 1, borderColor: theme.cardBorder },
-  opener: { minHeight: LAYOUT.touch, paddingTop: SPACE.sm, paddingHorizontal: 10 },
-  reaching: { paddingBottom: REACH, marginBottom: -REACH - SPACE.xs },
+  opener: { minHeight: TITLE_HEIGHT, justifyContent: 'center', paddingTop: SPACE.sm, paddingHorizontal: 10 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     paddingLeft: SPACE.sm,
-    pointerEvents: 'box-none',
   },
   // The circles are narrower than their targets, so a chip may run a little way under the first.
   when: { flexShrink: 1, marginLeft: 2, marginRight: -SPACE.sm, pointerEvents: 'none' },
@@ -84,11 +82,7 @@ export const CompactRow = memo(function CompactRow({
   const reschedule = late && !result && <RescheduleButton occurrence={occurrence} narrow={narrow} />;
   return (
     <View testID="plan-row" style={styles.row}>
-      <Touchable
-        testID="plan-open"
-        style={[styles.opener, !late && styles.reaching]}
-        onPress={() => openPlan(occurrence)}
-      >
+      <Touchable testID="plan-open" style={styles.opener} onPress={() => openPlan(occurrence)}>
         <PlanTitle occurrence={occurrence} preset="label" lines={2} />
         {late && (
           <Text preset="caption" ink={result ? 'muted' : 'amber'} numberOfLines={1}>

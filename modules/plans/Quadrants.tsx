@@ -1,14 +1,16 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LAYOUT, SPACE } from '@/constants/spacing';
 import { useClearance } from '@/hooks/useClearance';
 
 import { QuadrantCell } from './QuadrantCell';
+import { sinkCheckedIn } from './useAgenda';
 
 const NARROW_BELOW = 380;
 const SHORT_BELOW = 660;
-const SHORTEST_ROW = 68;
+const SHORTEST_ROW = 90;
 /** The header, the switcher and the two cells' own heads. */
 const ABOVE_ROWS = 220;
 
@@ -19,7 +21,9 @@ const styles = StyleSheet.create({
 });
 
 export function Quadrants(): ReactElement {
+  const navigation = useNavigation();
   const { width, height, fontScale } = useWindowDimensions();
+  useEffect(() => navigation.addListener('blur', sinkCheckedIn), [navigation]);
   const { band, content } = useClearance();
   // A short window cannot spare the band of "+": the grid runs under it, and the lists' ends clear it instead.
   const marginBottom = height < SHORT_BELOW ? band : content;

@@ -20,7 +20,14 @@ import { offerUndo } from '@/stores/undo';
 const useStyles = themedStyles((theme) => ({
   heading: { paddingTop: SPACE.sm, alignItems: 'baseline' },
   overdue: { justifyContent: 'space-between', rowGap: 0, marginBottom: -SPACE.sm },
-  toggle: { minHeight: LAYOUT.touch, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  more: { flexShrink: 1 },
+  toggle: {
+    minHeight: LAYOUT.touch,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+  },
   dot: { width: 8, height: 8, borderRadius: RADIUS.round, backgroundColor: theme.fill.accent },
   rule: { flex: 1, height: 1, backgroundColor: theme.fill.accent },
   nothing: {
@@ -115,7 +122,12 @@ export function OverdueHeading({ items, folded, open, onToggle }: OverdueProps):
       {items.length > folded ? (
         <Touchable aria-expanded={open} testID="overdue-toggle" style={styles.toggle} onPress={onToggle}>
           {title}
-          <Icon name={open ? 'chevron-up' : 'chevron-down'} ink="muted" />
+          {!open && (
+            <Text preset="label" ink="accent" style={styles.more}>
+              {t('plans.showAll')}
+            </Text>
+          )}
+          <Icon name={open ? 'chevron-up' : 'chevron-down'} ink="accent" />
         </Touchable>
       ) : (
         <View style={styles.toggle}>{title}</View>

@@ -1,6 +1,6 @@
 import type { Data } from '@/domain/data/data';
 import type { Priority } from '@/domain/entities/plans';
-import type { AgendaItem } from '@/domain/plans/agenda';
+import { type AgendaItem, quadrantItems } from '@/domain/plans/agenda';
 import { type AgendaReader, createAgendaReader } from '@/domain/plans/agendaReader';
 import type { WallClock } from '@/domain/plans/occurrences';
 import { useData } from '@/hooks/useData';
@@ -18,16 +18,27 @@ export function sharedAgendaReader(dayCount: number): AgendaReader {
 
 const readQuadrants = sharedAgendaReader(1);
 
-const quadrants = new Map<Priority, { from: readonly AgendaItem[]; items: readonly AgendaItem[] }>();
+const quadrants = new Map<
+  Priority,
+  { from: readonly AgendaItem[]; keys: Set<string>; items: readonly AgendaItem[] }
+>();
+
+/** The rows that were already checked in when the quadrants came into view. Others stay under the finger. */
+let sunk: Set<string> | null = null;
+
+export function sinkCheckedIn(): void {
+  sunk = null;
+}
 
 /** The list keeps its identity through changes in the other quadrants. */
 function quadrantOf(from: readonly AgendaItem[], priority: Priority): readonly AgendaItem[] {
+  const keys = (sunk ??= new Set(from.filter(({ occurrence }) => occurrence.result).map(keyOfItem)));
   const old = quadrants.get(priority);
-  if (old?.from === from) return old.items;
-  const fresh = from.filter(({ occurrence }) => occurrence.priority === priority && !occurrence.skipped);
+  if (old?.from === from && old.keys === keys) return old.items;
+  const fresh = quadrantItems(from, priority, keys);
   const same = old?.items.length === fresh.length && old.items.every((item, index) => item === fresh[index]);
   const items = same ? old.items : fresh;
-  quadrants.set(priority, { from, items });
+  quadrants.set(priority, { from, keys, items });
   return items;
 }
 
