@@ -66,6 +66,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withoutPush',
     './plugins/withExactAlarms',
+    './plugins/withPrivateWidgetPictures',
     './plugins/withStoreBilling',
     ['./plugins/withStorageCap', { megabytes: 1024 }],
     [
