@@ -15,6 +15,7 @@ const styles = StyleSheet.create({ bar: { paddingHorizontal: LAYOUT.gutter, padd
 export function PlanSearchScreen(): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  // The first letter is answered at once. After it, typing does not wait for the list.
   const settledQuery = useDeferredValue(query);
   const label = t('planSearch.placeholder');
   return (
@@ -36,7 +37,7 @@ export function PlanSearchScreen(): ReactElement {
           onChangeText={setQuery}
         />
       </Row>
-      <SearchResults query={settledQuery} />
+      <SearchResults query={settledQuery || query} />
     </Screen>
   );
 }

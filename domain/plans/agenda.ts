@@ -52,6 +52,30 @@ function groupOf(occurrence: Occurrence, clock: WallClock): AgendaGroup {
 const isListedInFull = (occurrence: Occurrence, { clock, lastDay }: Outlook): boolean =>
   occurrence.date !== null && occurrence.date <= lastDay && !isPast(occurrence, clock);
 
+/** Whether one of a series' occurrences could end on the day after it starts. */
+const mayRunOvernight = (data: Data, { id, startTime, endTime }: Plan): boolean =>
+  (startTime !== null && endTime !== null && endTime < startTime) || data.overrides.by('plan', id).length > 0;
+
+// Looking back is most of an agenda's cost, and the quadrants, Timeline, search and plan picker all ask for it.
+const missedRows = new WeakMap<Plan, { inputs: unknown[]; row: Occurrence[] }>();
+
+/** The occurrence that stands for what a series missed, if there is one. */
+function missedRowOf(data: Data, plan: Plan, outlook: Outlook): Occurrence[] {
+  const { clock } = outlook;
+  const inputs = [
+    ruleOf(data, plan),
+    data.checkIns.by('plan', plan.id),
+    data.overrides.by('plan', plan.id),
+    clock.today,
+    mayRunOvernight(data, plan) && clock.time,
+  ];
+  const known = missedRows.get(plan);
+  if (known?.inputs.every((input, index) => input === inputs[index])) return known.row;
+  const row = pastOccurrences(data, plan, clock, (each) => isCurrent(data, each, outlook), 1).slice(0, 1);
+  missedRows.set(plan, { inputs, row });
+  return row;
+}
+
 function seriesOccurrences(data: Data, plan: Plan, outlook: Outlook): Occurrence[] {
   const rule = ruleOf(data, plan);
   if (!rule || !plan.date) return [];
@@ -74,7 +98,7 @@ function seriesOccurrences(data: Data, plan: Plan, outlook: Outlook): Occurrence
     }
   }
   const later = moved.filter((each) => (each.date ?? '') > lastDay && current(each));
-  for (const day of datesFrom(rule, plan.date, addDays(clock.today, -1))) {
+  for (const day of datesFrom(rule, plan.date, addDays(clock.today, mayRunOvernight(data, plan) ? -1 : 0))) {
     if (day > lastDay && hasOneAhead()) break;
     const occurrence = occurrenceOf(data, plan, day);
     if (day <= lastDay) list(occurrence);
@@ -84,7 +108,7 @@ function seriesOccurrences(data: Data, plan: Plan, outlook: Outlook): Occurrence
     }
   }
   const next = hasOneAhead() ? [] : later.sort(compareOccurrences).slice(0, 1);
-  return [...listed.values(), ...next, ...pastOccurrences(data, plan, clock, current, 1).slice(0, 1)];
+  return [...listed.values(), ...next, ...missedRowOf(data, plan, outlook)];
 }
 
 /**

@@ -19,7 +19,16 @@ const goesByMonth = (rule: Repeat): boolean => rule.freq === 'monthly' || rule.f
 const periodLength = (rule: Repeat): number =>
   rule.interval * { daily: 1, weekly: 7, monthly: 1, yearly: 12 }[rule.freq];
 
+const knownPeriods = new WeakMap<Repeat, { start: Day; periods: Periods }>();
+
 function periodsOf(rule: Repeat, start: Day): Periods {
+  let known = knownPeriods.get(rule);
+  if (known?.start !== start)
+    knownPeriods.set(rule, (known = { start, periods: createPeriods(rule, start) }));
+  return known.periods;
+}
+
+function createPeriods(rule: Repeat, start: Day): Periods {
   const length = periodLength(rule);
   if (goesByMonth(rule)) {
     return {

@@ -1,6 +1,7 @@
 import type { Data } from '@/domain/data/data';
+import type { Day } from '@/domain/dates';
 import type { Plan } from '@/domain/entities/plans';
-import { compareText, foldText, matcherFor } from '@/domain/text';
+import { foldText, matcherFor } from '@/domain/text';
 
 import { agendaItemsOf, compareAgendaItems, type Outlook, outlookOf } from './agenda';
 import { compareOccurrences, type Occurrence, occurrenceOf, ruleOf, type WallClock } from './occurrences';
@@ -16,6 +17,11 @@ function folded(record: Written): string {
   if (text === undefined)
     foldedTexts.set(record, (text = foldText(`${record.title ?? ''}\n${record.notes ?? ''}`)));
   return text;
+}
+
+/** Folds plans' text ahead of the first search. */
+export function prepareSearch(plans: readonly Plan[]): void {
+  plans.forEach(folded);
 }
 
 /** A series is shown by today's occurrence, or its next, or once it has ended by its last. */
@@ -56,6 +62,16 @@ export function searchPlans(data: Data, query: string, clock: WallClock): Occurr
       }
     }
   }
-  const pastDay = ({ date }: Occurrence): string => (date && date < clock.today ? date : '~');
-  return [...found.values()].sort((a, b) => compareText(pastDay(b), pastDay(a)) || compareOccurrences(a, b));
+  // Sorting a day at a time spares most comparisons where one letter matches years of plans.
+  const current: Occurrence[] = [];
+  const past = new Map<Day, Occurrence[]>();
+  for (const occurrence of found.values()) {
+    const { date } = occurrence;
+    if (!date || date >= clock.today) current.push(occurrence);
+    else if (!past.get(date)?.push(occurrence)) past.set(date, [occurrence]);
+  }
+  const days = [...past.keys()].sort().reverse();
+  return [current, ...days.map((day) => past.get(day) ?? [])].flatMap((list) =>
+    list.sort(compareOccurrences),
+  );
 }

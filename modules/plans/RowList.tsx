@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -9,9 +9,15 @@ import { STEADY_CELLS } from './steadyCells';
 
 const styles = StyleSheet.create({ content: { gap: 0 }, root: { flex: 1 }, gap: { height: SPACE.sm } });
 
+/** The rows that answer the tap. The rest of the screenful follows them. */
+const FIRST_ROWS = 3;
+
+type Props<Item> = FlatListProps<Item> & { data: readonly Item[] };
+
 /** A screen's long list of full-width rows, which may be swiped. */
-export function RowList<Item>(props: FlatListProps<Item>): ReactElement {
+export function RowList<Item>({ data, ...props }: Props<Item>): ReactElement {
   const body = useBodyProps();
+  const whole = useDeferredValue(data.length > 0, false);
   return (
     <GestureHandlerRootView style={styles.root}>
       <FlatList
@@ -23,6 +29,7 @@ export function RowList<Item>(props: FlatListProps<Item>): ReactElement {
         initialNumToRender={8}
         maxToRenderPerBatch={6}
         windowSize={5}
+        data={whole ? data : data.slice(0, FIRST_ROWS)}
         {...props}
       />
     </GestureHandlerRootView>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,9 +7,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
 import type { Occurrence } from '@/domain/plans/occurrences';
-import { searchPlans } from '@/domain/plans/search';
+import { prepareSearch, searchPlans } from '@/domain/plans/search';
 import { useHistoryLoaded, useTables } from '@/hooks/useData';
+import { breathe } from '@/services/appState';
 import { useClock } from '@/stores/clock';
+import { getData } from '@/stores/data';
 
 import { RowList } from './RowList';
 
@@ -17,11 +19,25 @@ const styles = StyleSheet.create({ count: { paddingBottom: SPACE.sm } });
 
 const renderRow = ({ item }: { item: Occurrence }): ReactElement => <PlanRow occurrence={item} withDay />;
 
+const PLANS_AT_ONCE = 1000;
+
+/** Uses the moment before the first letter is typed. */
+async function prepare(): Promise<void> {
+  const plans = getData().plans.all();
+  for (let from = 0; from < plans.length; from += PLANS_AT_ONCE) {
+    await breathe();
+    prepareSearch(plans.slice(from, from + PLANS_AT_ONCE));
+  }
+}
+
 export function SearchResults({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
   const clock = useClock();
   const loaded = useHistoryLoaded();
   const data = useTables('plans', 'steps', 'repeatRules', 'checkIns', 'overrides');
+  useEffect(() => {
+    if (loaded) void prepare();
+  }, [loaded]);
   const found = loaded ? searchPlans(data, query, clock) : [];
   const state = query.trim() ? 'none' : 'start';
   return (

@@ -1,5 +1,5 @@
 import { applyChange } from '@/domain/data/change';
-import { overdueOneOffs } from '@/domain/plans/agenda';
+import { overdueOneOffs, quadrantItems } from '@/domain/plans/agenda';
 import { createAgendaReader } from '@/domain/plans/agendaReader';
 import { missedCount, missedOccurrences } from '@/domain/plans/missed';
 import { withMove, withSkip } from '@/domain/plans/moves';
@@ -17,6 +17,18 @@ const move = (data, ref, day) => applyChange(data, withMove(data, [ref], `2027-$
 const skip = (data, refs) => applyChange(data, withSkip(data, refs, true));
 
 describe('one-off plans', () => {
+  test('sink in their quadrant only to the end of their group', () => {
+    const plans = ['13 07:00', '13 08:00', '12 09:00'].map((when) =>
+      aPlan({ date: `2027-01-${when.slice(0, 2)}`, startTime: when.slice(3), priority: 1 }),
+    );
+    const items = quadrantItems(
+      createAgendaReader(1)(dataWith({ plans }), at('01-13')),
+      1,
+      new Set([plans[0].id]),
+    );
+    expect(items.map(({ occurrence }) => occurrence.startTime)).toEqual(['08:00', '07:00', '09:00']);
+  });
+
   test('are grouped, with the overdue running back from yesterday, and the deleted left out', () => {
     const plans = [
       aPlan({ title: 'Someday' }),
@@ -225,6 +237,16 @@ describe('the timeline', () => {
         ? `[${line.mark === 'day' ? (line.day?.slice(5) ?? 'undated') : line.mark}]`
         : line.occurrence.title,
     );
+
+  test('a missed deadline is not folded away behind missed habits', () => {
+    const essay = aPlan({ title: 'Essay', date: '2027-01-05', priority: 1 });
+    const habits = [1, 3].map((priority) => aSeries({ title: `P${priority}`, date: '2027-01-01', priority }));
+    expect(lines(dataWith({ plans: [essay] }, ...habits), at('01-13')).slice(1, 4)).toEqual([
+      'Essay',
+      'P1',
+      'P3',
+    ]);
+  });
 
   test('goes by day and start time, with the now marker and three overdue rows until opened', () => {
     const data = dataWith(
