@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -42,6 +42,8 @@ type ChoiceProps = { paper: Paper; chosen: boolean; locked: boolean; onPress: ()
 function PaperChoice({ paper, chosen, locked, onPress }: ChoiceProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // The patterns follow the sheet's first frame, while it slides in.
+  const opening = useDeferredValue(false, true);
   const name = t(`memoPapers.names.${paper.id}`);
   return (
     <Touchable
@@ -53,7 +55,7 @@ function PaperChoice({ paper, chosen, locked, onPress }: ChoiceProps): ReactElem
       onPress={onPress}
     >
       <View style={[styles.swatch, chosen && styles.chosen]}>
-        <PaperArt paper={paper} scale={0.55} />
+        <PaperArt paper={paper} scale={0.55} groundOnly={opening} />
         <View>{chosen && <Icon name="check" ink="accent" />}</View>
       </View>
       <Text preset="caption" ink={chosen ? 'accent' : 'muted'} centred maxFontSizeMultiplier={1.3}>
