@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-export type DialogChoice<V> = { value: V; label: string; danger?: boolean; testID?: string };
+type DialogChoice<V> = { value: V; label: string; danger?: boolean; testID?: string };
 
-export type Question<V> = {
+type Question<V> = {
   title: string;
   message?: string;
   choices: readonly DialogChoice<V>[];
