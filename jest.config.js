@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULES = [
   '(jest-)?react-native',
   '@react-native',
@@ -34,6 +36,8 @@ process.env.TZ = process.env.TEST_ZONE ?? 'America/New_York';
 
 module.exports = {
   testTimeout: 120000,
+  // On two cores Jest would use one.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       ...common,

@@ -4,6 +4,9 @@ const { isLeftOut } = require('./scripts/leftOut');
 
 const config = getDefaultConfig(__dirname);
 
+// On two cores Metro would use one.
+config.maxWorkers = Math.max(2, config.maxWorkers);
+
 // A module is evaluated when it is first used, not at launch.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
