@@ -35,9 +35,9 @@ const UNUSED = {
       './from-json-schema',
       './in-out',
       '../core/serialize',
-      '../locales/index',
+      '../locales',
     ],
-    'v4/core/index': ['./compile', './json-schema-generator', './serialize', '../locales/index'],
+    'v4/core/index': ['./compile', './json-schema-generator', './serialize', '../locales'],
   },
 };
 
@@ -65,7 +65,7 @@ function locate(path) {
 
 function lists(table, path, specifier) {
   const { library, file } = locate(path);
-  return table[library]?.[file]?.includes(specifier.replace(/\.js$/, '')) ?? false;
+  return table[library]?.[file]?.includes(specifier.replace(/(\/index)?\.js$/, '')) ?? false;
 }
 
 const isUnused = (path, specifier) => lists(UNUSED, path, specifier);
