@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { ArchiveFault, type Records, recordsOf } from '@/domain/backup/archive';
 import { localDay, localTime, toTimestamp } from '@/domain/dates';
+import { isCounted } from '@/domain/stats/totals';
 import { t } from '@/services/i18n';
 import { type IncomingFile, pickFile } from '@/services/incomingFile';
 import { shareFile } from '@/services/outgoingFile';
@@ -69,7 +70,7 @@ const contentsOf = (records: Records): string =>
   t('backup.contents', {
     plans: records.plans.filter((plan) => !plan.deleted).length,
     checkIns: records.checkIns.length,
-    sessions: records.focusSessions.length,
+    sessions: records.focusSessions.filter(isCounted).length,
     memos: records.memos.filter((memo) => !memo.deletedAt).length,
   });
 

@@ -7,7 +7,7 @@ import { isForeground } from '@/services/appState';
 import { discardFile } from '@/services/outgoingFile';
 import { isPremium } from '@/stores/access';
 import { writeBackupFile } from '@/stores/archive';
-import { restoreBackup, useBackupStatus } from '@/stores/backup';
+import { clearBackupOutcome, restoreBackup, useBackupStatus } from '@/stores/backup';
 import { getDevice, loadHistory, updateDevice, useDataStore } from '@/stores/data';
 import { askForLock } from '@/stores/lock';
 
@@ -42,8 +42,10 @@ async function upload(kind: CloudVersion['kind']): Promise<Problem | null> {
   return null;
 }
 
-export const backUpNow = (): Promise<void> =>
-  runJob('backupFailed', async () => ((await askForLock()) ? upload('manual') : null));
+export function backUpNow(): Promise<void> {
+  clearBackupOutcome();
+  return runJob('backupFailed', async () => ((await askForLock()) ? upload('manual') : null));
+}
 
 export async function backUpIfDue(): Promise<void> {
   await loadHistory();

@@ -101,6 +101,12 @@ describe('a restore', () => {
     expect([phone.values, takeImage().files.size]).toEqual([values, 0]);
   });
 
+  test('counts the sessions that the statistics count', async () => {
+    const [session] = SAMPLE.focusSessions;
+    await restore({ ...SAMPLE, focusSessions: [session, { ...session, id: 'slip', focusSeconds: 1 }] });
+    expect(user.asked[0]).toMatch(/Sessions:\s1\b[^]*Sessions:\s0\b/);
+  });
+
   test('fails on a full disk, and frees the room that it took', async () => {
     const { values } = takeImage();
     phone.capacity = usedBytes() + 2_000;
