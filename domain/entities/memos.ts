@@ -26,8 +26,7 @@ export type RichNode = {
 };
 
 /** The outside of a document only: `documentFault` checks the nodes within. */
-export const richTextSchema = z.looseObject({ type: z.literal('doc') });
-export type RichText = z.infer<typeof richTextSchema>;
+const richTextSchema = z.looseObject({ type: z.literal('doc') });
 
 /** A whole memo, as a backup holds it. */
 export const memoSchema = memoFields.extend({ richText: richTextSchema });

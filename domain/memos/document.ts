@@ -21,7 +21,7 @@ export function utf8Length(text: string): number {
   return bytes;
 }
 
-export const fitsDocument = (json: string): boolean =>
+const fitsDocument = (json: string): boolean =>
   json.length * 3 <= DOCUMENT_LIMITS.bytes || utf8Length(json) <= DOCUMENT_LIMITS.bytes;
 
 /** Whether this is one plain file name, which can lead nowhere outside the photo folder. */

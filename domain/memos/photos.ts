@@ -1,4 +1,4 @@
-export const LONGEST_PHOTO_SIDE = 2048;
+const LONGEST_PHOTO_SIDE = 2048;
 export const PHOTO_QUALITY = 0.82;
 
 type Size = { width: number; height: number };
