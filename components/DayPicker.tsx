@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
@@ -28,7 +28,11 @@ const SHORTCUTS = [
 /** Six weeks under a title and the weekdays, held open so that nothing jumps when the month arrives. */
 const MONTH_HEIGHT = 332;
 
-const styles = StyleSheet.create({ pill: { flexGrow: 1, paddingHorizontal: SPACE.xs } });
+const styles = StyleSheet.create({
+  pill: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  // It borrows from the gutters, so that its days are 44 wide in a sheet on the smallest phone.
+  month: { minHeight: MONTH_HEIGHT, marginHorizontal: -10 },
+});
 
 const useLoaded = create<Partial<typeof import('./MonthPicker')>>(() => ({}));
 
@@ -38,6 +42,7 @@ function LazyMonth(props: MonthPickerProps): ReactElement {
   const today = useToday();
   const { MonthPicker } = useLoaded();
   const [failed, setFailed] = useState(false);
+  const ready = useDeferredValue(true, false);
   useEffect(() => loadMonth(() => setFailed(true)), []);
   if (failed) {
     return (
@@ -49,7 +54,7 @@ function LazyMonth(props: MonthPickerProps): ReactElement {
       />
     );
   }
-  return <View style={{ minHeight: MONTH_HEIGHT }}>{MonthPicker && <MonthPicker {...props} />}</View>;
+  return <View style={styles.month}>{ready && MonthPicker && <MonthPicker {...props} />}</View>;
 }
 
 function loadMonth(onFailure: () => void): void {

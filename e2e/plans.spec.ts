@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { expect, openApp, shown, test } from './app';
+import { expect, NOW, openApp, reopen, shown, test } from './app';
 import { planRow, typePlan } from './steps/planList';
 
 async function drag(page, row, distance: number) {
@@ -29,9 +29,10 @@ test('a swipe completes or deletes a row without opening it, and undo brings it 
 
 test('at 320 wide the quadrants can be touched, read aloud and worked by keyboard', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
-  await openApp(page, { now: YESTERDAY });
+  await openApp(page, { now: '2027-01-12T09:40:00-05:00' });
   await typePlan(page, `${'实验报告 🧪 '.repeat(25)}every day at 10am p1`);
-  await reopenToday(page);
+  await page.clock.setSystemTime(new Date(NOW));
+  await reopen(page, '/plans');
   const cell = shown(page, 'quadrant-1');
   await expect(shown(cell, 'plan-row')).toHaveCount(2);
   const frame = await cell.boundingBox();

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ClockInput } from '@/components/ui/ClockInput';
 import { SwitchRow } from '@/components/ui/ListRow';
@@ -21,10 +21,13 @@ const styles = StyleSheet.create({
   choices: { gap: SPACE.xs, marginTop: SPACE.xs },
   choice: { flexGrow: 1, paddingHorizontal: SPACE.xs },
   week: { gap: 2 },
-  weekday: { flexGrow: 1, maxWidth: 96, paddingHorizontal: 2 },
+  weekday: { flexGrow: 1, paddingHorizontal: 2 },
+  // Where seven do not fit in a line, four over three of one width.
+  quarter: { flexGrow: 0, width: '24%' },
 });
 
 const MONTHS_OF_A_TERM = 3;
+const SEVEN_FIT_FROM = 386;
 
 type RuleProps = { rule: Repeat; start: Day; onChange: (fields: Partial<Repeat>) => void };
 
@@ -58,6 +61,8 @@ function Interval({ rule, onChange }: RuleProps): ReactElement {
 function Weekdays({ rule, start, onChange }: RuleProps): ReactElement {
   const format = useFormat();
   const weekStart = useWeekStart();
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < SEVEN_FIT_FROM;
   const chosen = rule.byWeekday.length > 0 ? rule.byWeekday : [weekdayOf(start)];
   const toggled = (weekday: number): number[] =>
     chosen.includes(weekday) ? chosen.filter((other) => other !== weekday) : [...chosen, weekday];
@@ -71,7 +76,7 @@ function Weekdays({ rule, start, onChange }: RuleProps): ReactElement {
           aria-label={format.weekday(weekday, 'weekday')}
           testID={`weekday-${weekday}`}
           selected={chosen.includes(weekday)}
-          style={styles.weekday}
+          style={[styles.weekday, narrow && styles.quarter]}
           onPress={() => onChange({ byWeekday: toggled(weekday) })}
         />
       ))}

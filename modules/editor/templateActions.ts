@@ -35,7 +35,6 @@ export function putTemplate(template: Template): string | null {
   return null;
 }
 
-/** Asks first: an undo toast would lie behind the sheet. */
 export async function deleteTemplate({ id, name }: Template): Promise<void> {
   const question = { title: t('templates.delete', { name }), label: t('common.delete'), danger: true };
   if (await confirm(question)) commit({ remove: { templates: [id] } });

@@ -45,6 +45,8 @@ function useWhen({ date, startTime, allDay }: Occurrence): string | null {
   if (!date) return null;
   const ahead = daysBetween(today, date);
   if (ahead === 0 && startTime && !allDay) return format.time(startTime);
+  // Within half a year, the year goes without saying.
+  if (Math.abs(ahead) >= 7 && Math.abs(ahead) < 183) return format.date(date, 'short');
   return ahead > 0 && ahead < 7 ? format.date(date, 'weekdayShort') : format.relativeDay(date, today);
 }
 
@@ -85,7 +87,7 @@ export const CompactRow = memo(function CompactRow({
       <Touchable testID="plan-open" style={styles.opener} onPress={() => openPlan(occurrence)}>
         <PlanTitle occurrence={occurrence} preset="label" lines={2} />
         {late && (
-          <Text preset="caption" ink={result ? 'muted' : 'amber'} numberOfLines={1}>
+          <Text preset="caption" ink={result ? 'muted' : 'amber'}>
             {narrow && isMissedRow(item) ? <MissedWords occurrence={occurrence} fallback={since} /> : since}
           </Text>
         )}
