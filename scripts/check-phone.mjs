@@ -79,6 +79,7 @@ async function checkAndroid() {
   assert.deepEqual(manifest.match(/(?<=foregroundServiceType=")\w+/g), ['mediaPlayback']);
   assert.deepEqual(manifest.match(/(?<=<receiver android:name="\.widget\.)\w+/g), WIDGETS);
   assert.match(manifest, /android:scheme="focusplanner"/);
+  assert.match(manifest, /RNWidgetImageProvider"[^>]*android:exported="false"/);
   assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=1024$/m);
 }
 
