@@ -42,6 +42,8 @@ const STORAGE = { name: '@react-native-async-storage/async-storage', message: 'U
 module.exports = defineConfig([
   { ignores: ['dist*/', 'ios/', 'android/', '.expo/', 'test-results/'] },
   expo,
+  // Expo's rules for TypeScript name only .ts and .tsx.
+  ...expo.filter(({ files }) => files?.includes('**/*.ts')).map((each) => ({ ...each, files: ['**/*.mts'] })),
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
