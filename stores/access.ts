@@ -14,6 +14,12 @@ export const useAccess = create<{ premium: boolean }>(() => ({ premium: false })
 
 export const usePremium = (): boolean => useAccess((access) => access.premium);
 
+/** Whether premium access comes from the trial alone, so that what will lapse is worth marking. */
+export function useOnTrial(): boolean {
+  const subscribed = useDataStore((state) => state.device.entitlement.active);
+  return usePremium() && !subscribed;
+}
+
 /** Starts the trial at first launch, and keeps `usePremium` right up to the moment at which access changes. */
 export function watchAccess(): () => void {
   if (!getSettings().trialStartAt) updateSettings({ trialStartAt: toTimestamp(Date.now()) });

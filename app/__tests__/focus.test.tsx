@@ -126,6 +126,7 @@ test('a phase end rings once in the foreground, and never for one that passed in
   await setAppState('active');
   await tap('timer-nextRound');
   expect(screen.getByTestId('timer-round')).toHaveTextContent('Round 2 of 4');
+  expect(screen.getByText('25 min of focus so far')).toBeTruthy();
   await pass(27 * MINUTE);
   await tap('timer-skip');
   await tap('timer-extend');

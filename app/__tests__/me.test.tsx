@@ -48,6 +48,7 @@ test('a lapsed sound shows as the free one, stays stored and can be previewed', 
   await seed({ put: { settings: settingsWith({ soundId: 'ocean', trialStartAt: hoursAgo(73) }) } });
   await launchApp('/focus');
   expect(screen.getByText('Rain')).toBeTruthy();
+  expect(screen.getByText('Ocean Waves needs Premium')).toBeTruthy();
   await tap('sound-row');
   await tap('sound-preview-harp');
   expect(playing()).toHaveLength(1);

@@ -79,6 +79,7 @@ test('a choice falls back as the trial ends with the app open, and returns on su
   expect(screen.getByTestId('widget-style-indigo')).toBeChecked();
   await wait(MINUTE / 2);
   expect(screen.getByTestId('widget-style-plain')).toBeChecked();
+  expect(screen.getByText(/Premium access has ended/)).toBeTruthy();
   expect(getSettings().widgetStyle).toBe('indigo');
   await tap('widget-style-indigo');
   await tap('paywall-subscribe');

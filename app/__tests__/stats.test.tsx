@@ -65,6 +65,16 @@ describe('the summary', () => {
     expect(lastShared()).toEqual({ name: 'focus-2027-01-13.png', mimeType: 'image/png', text: 'picture' });
   });
 
+  test('offers to shorten a count-up that ran to its limit', async () => {
+    await open('/session/today', { focusSessions: [{ ...today, mode: 'countup', focusSeconds: 43_200 }] });
+    expect(screen.getByText(/12-hour limit/)).toBeOnTheScreen();
+    await tapText('Shorten');
+    await typeInto('shorten-minutes', '90');
+    await tap('confirm');
+    expect(stored().focusSeconds).toBe(5400);
+    expect(screen.queryByText(/12-hour limit/)).toBeNull();
+  });
+
   test('relinks and shortens, and undoing leaves a newer reflection alone', async () => {
     await open('/session/today', { plans: [essay, aPlan({ id: 'lab', title: 'Lab', date: '2027-01-13' })] });
     await tap('session-relink');
@@ -108,6 +118,14 @@ describe('the statistics', () => {
     await tap('stats-month');
     await tap('stats-earlier');
     expect([textOf('stats-period'), textOf('stats-period-total')]).toEqual(['December 2026', '25 min']);
+  });
+
+  test('list the latest sessions, and the rest on request', async () => {
+    await open('/stats', { focusSessions: Array.from({ length: 8 }, () => on('2027-01-12')) });
+    expect(screen.getAllByTestId('session-row')).toHaveLength(7);
+    await tap('stats-more-sessions');
+    expect(screen.getAllByTestId('session-row')).toHaveLength(8);
+    expect(screen.queryByTestId('stats-more-sessions')).toBeNull();
   });
 
   test('roll over at midnight', async () => {

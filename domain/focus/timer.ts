@@ -4,7 +4,7 @@ import type { Occurrence } from '@/domain/plans/occurrences';
 import { LEAST_COUNTED_SECONDS } from '@/domain/stats/totals';
 
 export const EXTENSION_MINUTES = 5;
-const LONGEST_PHASE = 12 * HOUR;
+export const LONGEST_PHASE = 12 * HOUR;
 const LONGEST_WAIT = 60 * MINUTE;
 
 export type PlanLink = Pick<Timer, 'planId' | 'occurrenceDate' | 'planTitle'>;

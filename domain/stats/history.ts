@@ -2,6 +2,7 @@ import type { Data } from '@/domain/data/data';
 import { addDays, type Day, eachDay, SECOND, toTimestamp } from '@/domain/dates';
 import type { FocusSession } from '@/domain/entities/focus';
 import { parseCount } from '@/domain/focus/lengths';
+import { LONGEST_PHASE } from '@/domain/focus/timer';
 import { findOccurrence, type Occurrence } from '@/domain/plans/occurrences';
 import { compareText } from '@/domain/text';
 
@@ -39,6 +40,9 @@ export function occurrenceOfSession(data: Data, { planId, occurrenceDate }: Focu
   const occurrence = planId ? findOccurrence(data, { planId, occurrenceDate }) : null;
   return occurrence?.plan.repeatRuleId && !occurrenceDate ? null : occurrence;
 }
+
+export const reachedLimit = ({ mode, focusSeconds }: FocusSession): boolean =>
+  mode === 'countup' && focusSeconds * SECOND >= LONGEST_PHASE;
 
 /** The most whole minutes that are less than the session's focus time. Under 1, it cannot be shortened. */
 export const longestShortening = (session: FocusSession): number => Math.ceil(session.focusSeconds / 60) - 1;

@@ -1,9 +1,9 @@
-import type { Data } from '@/domain/data/data';
-import { type Day, daysBetween, eachDay } from '@/domain/dates';
+import { type Data, settingsOf } from '@/domain/data/data';
+import { type Day, daysBetween, eachDay, localDay } from '@/domain/dates';
 import type { FocusSession } from '@/domain/entities/focus';
 import { compareText } from '@/domain/text';
 
-import type { Period } from './periods';
+import { type Period, periodHolds } from './periods';
 
 /** The least focus that counts. */
 export const LEAST_COUNTED_SECONDS = 60;
@@ -57,14 +57,24 @@ export const totalsByDay = (data: Data, { from, to }: Period): DayTotal[] =>
 export type PeriodTotals = {
   sessions: FocusSession[];
   seconds: number;
-  /** Over the days that have begun. */
+  /** Over the days that have begun, and in the app's first period only since it came into use. */
   dailyAverage: number;
   plans: PlanTotal[];
 };
 
-export function totalsOf(data: Data, { from, to }: Period, today: Day): PeriodTotals {
+function firstDayInUse(data: Data, period: Period, [first]: readonly FocusSession[]): Day {
+  const { trialStartAt } = settingsOf(data);
+  const installed = trialStartAt && localDay(Date.parse(trialStartAt));
+  // A session from before the first launch was imported, so the app was in use already.
+  return installed && first && periodHolds(period, installed) && installed <= first.localDate
+    ? installed
+    : period.from;
+}
+
+export function totalsOf(data: Data, period: Period, today: Day): PeriodTotals {
+  const { from, to } = period;
   const sessions = finishedSessionsBetween(data, from, to);
   const seconds = focusSecondsOf(sessions);
-  const days = Math.max(1, daysBetween(from, to < today ? to : today) + 1);
+  const days = Math.max(1, daysBetween(firstDayInUse(data, period, sessions), to < today ? to : today) + 1);
   return { sessions, seconds, dailyAverage: Math.round(seconds / days), plans: totalsByPlan(data, sessions) };
 }

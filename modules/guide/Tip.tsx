@@ -37,20 +37,27 @@ const useStyles = themedStyles((theme) => ({
   buttons: { justifyContent: 'flex-end' },
 }));
 
-/** The card's distance from the bottom: its usual one, or above the control where it would cover that. */
-function bottomFor(box: LayoutRectangle | null, usual: number, card: number, frame: number): number {
+/** The card's distance from the bottom: its usual one, or just under or over the control where it would cover that. */
+function bottomFor(
+  box: LayoutRectangle | null,
+  usual: number,
+  least: number,
+  card: number,
+  frame: number,
+): number {
   if (!box) return usual;
   const top = frame - usual - card;
   const covers = box.y + box.height + RING_GAP > top && box.y < top + card;
   if (!covers) return usual;
-  return box.y > card + SPACE.huge ? frame - box.y + SPACE.lg : frame - box.y - box.height - SPACE.lg - card;
+  const under = frame - box.y - box.height - SPACE.lg - card;
+  return under >= least || box.y <= card + SPACE.huge ? under : frame - box.y + SPACE.lg;
 }
 
 /** A ring round the control and a card that says what to do with it. Only the card takes taps. */
 export function Tip({ step, anchor }: { step: Step; anchor: Anchor }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { content, tabBar } = useClearance();
+  const { content, band, tabBar } = useClearance();
   const [frame, setFrame] = useState<View | null>(null);
   const [frameHeight, setFrameHeight] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
@@ -58,7 +65,7 @@ export function Tip({ step, anchor }: { step: Step; anchor: Anchor }): ReactElem
   const keyboard = useKeyboardHeight();
   // The editor has no tab bar or "+" to stay clear of, but its title raises the keyboard.
   const usual = step === 'save' ? Math.max(tabBar, keyboard + SPACE.sm) : content + SPACE.sm;
-  const bottom = bottomFor(box, usual, cardHeight, frameHeight);
+  const bottom = bottomFor(box, usual, Math.min(usual, band), cardHeight, frameHeight);
   return (
     <View
       ref={setFrame}
@@ -90,7 +97,7 @@ export function Tip({ step, anchor }: { step: Step; anchor: Anchor }): ReactElem
             <Text preset="kicker" ink="amber">
               {t('guide.step', { step: STEPS.indexOf(step) + 1, total: STEPS.length })}
             </Text>
-            <Text preset="strong">{t(`guide.steps.${step}`)}</Text>
+            <Text preset="strong">{t(`guide.steps.${anchor === 'focusStart' ? 'start' : step}`)}</Text>
           </Stack>
           <Row wrap style={styles.buttons}>
             <Button kind="plain" small label={t('guide.skip')} testID="guide-skip" onPress={finishGuide} />

@@ -13,7 +13,7 @@ import { AMBIENCE_IDS, type SoundId, TRACK_IDS } from '@/constants/sounds';
 import { LAYOUT, SPACE } from '@/constants/spacing';
 import { isFreeSound } from '@/domain/sounds';
 import { requirePremium } from '@/hooks/requirePremium';
-import { usePremium } from '@/stores/access';
+import { useOnTrial, usePremium } from '@/stores/access';
 import { updateSettings, useSetting } from '@/stores/settings';
 
 import { startPreview, stopPreview, usePreview } from './playback';
@@ -31,6 +31,7 @@ function choose(soundId: SoundId): void {
 function SoundChoice({ id, selected }: { id: SoundId; selected: boolean }): ReactElement {
   const { t } = useTranslation();
   const premium = usePremium();
+  const onTrial = useOnTrial();
   const previewing = usePreview((preview) => preview.id === id);
   const name = t(`sounds.names.${id}`);
   return (
@@ -45,6 +46,7 @@ function SoundChoice({ id, selected }: { id: SoundId; selected: boolean }): Reac
       <Stack grow>
         <ChoiceRow
           title={name}
+          line={onTrial && !isFreeSound(id) ? t('common.premium') : undefined}
           selected={selected}
           locked={!premium && !isFreeSound(id)}
           testID={`sound-${id}`}

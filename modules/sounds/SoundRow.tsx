@@ -12,12 +12,15 @@ import { SoundPicker } from './SoundPicker';
 export function SoundRow(): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const chosen = effectiveSound(useSetting('soundId'), usePremium());
+  const stored = useSetting('soundId');
+  const chosen = effectiveSound(stored, usePremium());
+  const wanted = effectiveSound(stored, true);
   return (
     <>
       <ListRow
         icon="music"
         title={t('sounds.title')}
+        line={wanted === chosen ? undefined : t('sounds.lapsed', { name: t(`sounds.names.${wanted}`) })}
         value={t(`sounds.names.${chosen}`)}
         testID="sound-row"
         onPress={() => setOpen(true)}

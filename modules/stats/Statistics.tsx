@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -26,10 +26,15 @@ import { usePeriod } from './usePeriod';
 
 type Item = HistoryDay | FocusSession;
 
+/** Few enough that the exports under the list stay near. */
+const FIRST_SHOWN = 8;
+const MORE_SHOWN = 30;
+
 const styles = StyleSheet.create({
   // The list cannot see a gap when it measures its rows, so each row carries its own.
   list: { gap: 0 },
   top: { marginBottom: SPACE.lg },
+  foot: { marginTop: SPACE.sm },
   item: { marginBottom: SPACE.sm },
   day: { paddingHorizontal: SPACE.xs, paddingTop: SPACE.sm, justifyContent: 'space-between' },
 });
@@ -48,7 +53,7 @@ function DayHeading({ day, seconds }: HistoryDay): ReactElement {
   );
 }
 
-/** Totals and charts over the list of a period's sessions. Children go between the two. */
+/** Totals and charts over the list of a period's sessions. Children go at the end. */
 export function Statistics({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const bodyProps = useBodyProps();
@@ -58,13 +63,16 @@ export function Statistics({ children }: { children: ReactNode }): ReactElement 
   // The tiles and the chart answer a tap, and what lies under them follows.
   const detailed = useDeferredValue<Period | null>(period, null);
   const items = (detailed ? historyOf(data, detailed) : []).flatMap((day): Item[] => [day, ...day.sessions]);
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  // A day's heading is never the last row.
+  const listed = items.slice(0, 'id' in (items[shown - 1] ?? {}) ? shown : shown + 1);
   return (
     <FlatList
       {...bodyProps}
       testID="stats-list"
       contentContainerStyle={[bodyProps.contentContainerStyle, styles.list]}
-      data={items}
-      initialNumToRender={4}
+      data={listed}
+      initialNumToRender={FIRST_SHOWN + 1}
       maxToRenderPerBatch={6}
       windowSize={3}
       keyExtractor={(item) => ('id' in item ? item.id : item.day)}
@@ -77,6 +85,23 @@ export function Statistics({ children }: { children: ReactNode }): ReactElement 
           )}
         </Stack>
       )}
+      ListFooterComponent={
+        detailed && (
+          <Stack gap="lg" style={listed.length > 0 && styles.foot}>
+            {items.length > listed.length && (
+              <Button
+                kind="plain"
+                small
+                label={t('stats.morePlans')}
+                testID="stats-more-sessions"
+                onPress={() => setShown(shown + MORE_SHOWN)}
+              />
+            )}
+            <PremiumTools period={detailed} />
+            {children}
+          </Stack>
+        )
+      }
       ListHeaderComponent={
         <Stack gap="lg" style={styles.top}>
           <CurrentTotals data={data} period={period} onShow={show} />
@@ -91,8 +116,6 @@ export function Statistics({ children }: { children: ReactNode }): ReactElement 
                   )}
                 </EmptyState>
               )}
-              <PremiumTools period={detailed} />
-              {children}
             </>
           )}
         </Stack>

@@ -21,6 +21,7 @@ import { deleteSession, editSession } from '@/stores/sessions';
 
 import { CheckInOffer } from './CheckInOffer';
 import { Corrections } from './Corrections';
+import { LeftRunning } from './LeftRunning';
 import { RatingInput } from './RatingInput';
 import { SummaryCard } from './SummaryCard';
 import { useReflection } from './useReflection';
@@ -56,6 +57,7 @@ export function SessionSummary({ session }: { session: FocusSession }): ReactEle
       </Header>
       <ScrollBody>
         {!counted && <Banner icon="info" message={t('session.tooShort')} testID="summary-not-counted" />}
+        <LeftRunning session={session} />
         <SummaryCard ref={picture} session={session} quote={quoted ? quote : ''} />
         <CheckInOffer session={session} />
         <Card title={t('session.howWasIt')}>

@@ -28,6 +28,7 @@ export function ShortenDialog({
     <Dialog title={t('session.shorten')} onCancel={onClose}>
       <TextField
         label={t('session.shortenField')}
+        placeholder={`1–${longestShortening(session)}`}
         testID="shorten-minutes"
         inputMode="numeric"
         autoFocus

@@ -37,7 +37,13 @@ export function SummaryCard({ session, quote, ref }: Props): ReactElement {
   const { rating } = session;
   const figures = [
     { label: t('session.breaks'), value: String(session.breakCount), testID: 'summary-breaks' },
-    { label: t('session.breakTime'), value: clockText(session.breakSeconds), testID: 'summary-break-time' },
+    {
+      label: t(
+        session.mode === 'pomodoro' && session.rounds > 0 ? 'session.breaksAndRests' : 'session.breakTime',
+      ),
+      value: clockText(session.breakSeconds),
+      testID: 'summary-break-time',
+    },
     { label: t('session.rounds'), value: String(session.rounds), testID: 'summary-rounds' },
   ];
   return (

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { applyChange } from '@/domain/data/change';
-import { addDays, timeOf } from '@/domain/dates';
+import { addDays, instantOf, timeOf, toTimestamp } from '@/domain/dates';
+import { settingsSchema } from '@/domain/entities/settings';
 import { aCheckIn, aPlan, aSession, dataWith } from '@/testing/records';
 
 import { historyOf, lastHistoryDay, shortenTo } from '../history';
@@ -82,6 +83,14 @@ test('the daily average leaves out the days still to come', () => {
   const data = dataWith({ focusSessions: [on(TODAY, { focusSeconds: 13 * 31 * 60 })] });
   expect(totalsOf(data, JANUARY, TODAY).dailyAverage).toBe(31 * 60);
   expect(totalsOf(data, JANUARY, '2027-03-01').dailyAverage).toBe(13 * 60);
+});
+
+test('the daily average counts from the first launch, unless older sessions were imported', () => {
+  const settings = [settingsSchema.parse({ trialStartAt: toTimestamp(instantOf('2027-01-11', '20:00')) })];
+  const average = (day) =>
+    totalsOf(dataWith({ settings, focusSessions: [on(day, { focusSeconds: 39 * 60 })] }), JANUARY, TODAY)
+      .dailyAverage;
+  expect([average('2027-01-12'), average('2027-01-05')]).toEqual([13 * 60, 3 * 60]);
 });
 
 test('after a journey west, a session dated tomorrow can still be reached', () => {

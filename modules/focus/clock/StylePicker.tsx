@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Chip } from '@/components/ui/Chip';
 import { PremiumChip } from '@/components/ui/ChoiceRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
 import { RADIUS, SPACE } from '@/constants/spacing';
 import { CLOCK_STYLES, type ClockStyle, isPremiumStyle } from '@/domain/focus/clockStyles';
 import { requirePremium } from '@/hooks/requirePremium';
-import { usePremium } from '@/stores/access';
+import { useOnTrial, usePremium } from '@/stores/access';
 import { updateSettings } from '@/stores/settings';
 
 import { PictureChoice } from '../PictureChoice';
@@ -33,6 +34,7 @@ const styles = StyleSheet.create({
 export function StylePicker({ chosen, onClose }: { chosen: ClockStyle; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const premium = usePremium();
+  const onTrial = useOnTrial();
   const choose = (style: ClockStyle): void => {
     if (isPremiumStyle(style) && !requirePremium()) return;
     updateSettings({ clockStyle: style });
@@ -56,6 +58,9 @@ export function StylePicker({ chosen, onClose }: { chosen: ClockStyle; onClose: 
               ))}
             </View>
             {!premium && isPremiumStyle(style) && <PremiumChip />}
+            {onTrial && isPremiumStyle(style) && (
+              <Chip tone="amber" icon="star" label={t('common.premium')} />
+            )}
           </PictureChoice>
         ))}
       </Row>

@@ -5,23 +5,37 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
 import type { Timer } from '@/domain/entities/focus';
 import { canExtend, EXTENSION_MINUTES, isRest } from '@/domain/focus/timer';
+import { useFormat } from '@/stores/locale';
 import { commandTimer } from '@/stores/timer';
 
 import { DIAL_SIZE, LiveDial } from '../Dial';
 import { useDialSize } from '../useDialSize';
+import { useTimerView } from '../useTimerView';
 import { CompanionStage } from './CompanionStage';
 import { RoundDots } from './RoundDots';
 
 /** The header, this card's other parts and the controls. */
-const RESERVED_HEIGHT = 400;
+const RESERVED_HEIGHT = 428;
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACE.xl },
   actions: { justifyContent: 'center' },
 });
+
+function FocusSoFar(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const minutes = useTimerView((view) => Math.floor(view.focusSeconds / 60)) ?? 0;
+  return (
+    <Text preset="caption" ink="muted" centred>
+      {t('timer.soFar', { time: format.duration(minutes * 60) })}
+    </Text>
+  );
+}
 
 export function SessionCard({ timer }: { timer: Timer }): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +45,7 @@ export function SessionCard({ timer }: { timer: Timer }): ReactElement {
     <Card style={styles.card}>
       <LiveDial size={size} testID="timer-time" />
       {mode === 'pomodoro' && <RoundDots rounds={rounds} />}
+      {mode === 'pomodoro' && timer.rounds > 0 && <FocusSoFar />}
       <CompanionStage size={size < DIAL_SIZE ? 96 : 120} breakCount={timer.breakCount} />
       {mode !== 'countup' && (
         <Row wrap style={styles.actions}>
