@@ -3,7 +3,7 @@ import { addDays, type Day, eachDay, instantOf, toTimestamp } from '@/domain/dat
 import type { CheckIn, Plan, Priority } from '@/domain/entities/plans';
 import { compareText } from '@/domain/text';
 
-import { isOpen, isPast, movedOccurrences, pastOccurrences } from './missed';
+import { isOpen, isPast, mayRunOvernight, movedOccurrences, pastOccurrences } from './missed';
 import { compareOccurrences, type Occurrence, occurrenceOf, ruleOf, type WallClock } from './occurrences';
 import { datesFrom } from './recurrence';
 
@@ -52,10 +52,6 @@ function groupOf(occurrence: Occurrence, clock: WallClock): AgendaGroup {
 const isListedInFull = (occurrence: Occurrence, { clock, lastDay }: Outlook): boolean =>
   occurrence.date !== null && occurrence.date <= lastDay && !isPast(occurrence, clock);
 
-/** Whether one of a series' occurrences could end on the day after it starts. */
-const mayRunOvernight = (data: Data, { id, startTime, endTime }: Plan): boolean =>
-  (startTime !== null && endTime !== null && endTime < startTime) || data.overrides.by('plan', id).length > 0;
-
 // Looking back is most of an agenda's cost, and the quadrants, Timeline, search and plan picker all ask for it.
 const missedRows = new WeakMap<Plan, { inputs: unknown[]; row: Occurrence[] }>();
 
@@ -83,11 +79,12 @@ function seriesOccurrences(data: Data, plan: Plan, outlook: Outlook): Occurrence
   const current = (occurrence: Occurrence): boolean => isCurrent(data, occurrence, outlook);
   const moved = movedOccurrences(data, plan);
   const listed = new Map<string, Occurrence>();
+  let hasOneAhead = false;
   const list = (occurrence: Occurrence | null): void => {
-    if (occurrence && isListedInFull(occurrence, outlook)) listed.set(occurrence.key, occurrence);
+    if (!occurrence || !isListedInFull(occurrence, outlook)) return;
+    listed.set(occurrence.key, occurrence);
+    hasOneAhead ||= !occurrence.skipped && (occurrence.date ?? '') >= clock.today;
   };
-  const hasOneAhead = (): boolean =>
-    [...listed.values()].some(({ date, skipped }) => !skipped && (date ?? '') >= clock.today);
 
   moved.forEach(list);
   // A day that was checked in shows even where the rule no longer gives it.
@@ -99,7 +96,7 @@ function seriesOccurrences(data: Data, plan: Plan, outlook: Outlook): Occurrence
   }
   const later = moved.filter((each) => (each.date ?? '') > lastDay && current(each));
   for (const day of datesFrom(rule, plan.date, addDays(clock.today, mayRunOvernight(data, plan) ? -1 : 0))) {
-    if (day > lastDay && hasOneAhead()) break;
+    if (day > lastDay && hasOneAhead) break;
     const occurrence = occurrenceOf(data, plan, day);
     if (day <= lastDay) list(occurrence);
     else if (occurrence?.date === day && current(occurrence)) {
@@ -107,7 +104,7 @@ function seriesOccurrences(data: Data, plan: Plan, outlook: Outlook): Occurrence
       break;
     }
   }
-  const next = hasOneAhead() ? [] : later.sort(compareOccurrences).slice(0, 1);
+  const next = hasOneAhead ? [] : later.sort(compareOccurrences).slice(0, 1);
   return [...listed.values(), ...next, ...missedRowOf(data, plan, outlook)];
 }
 

@@ -28,11 +28,15 @@ export const movedOccurrences = (data: Data, plan: Plan): Occurrence[] =>
     .by('movedOf', plan.id)
     .flatMap((moved) => occurrenceOf(data, plan, moved.occurrenceDate) ?? []);
 
+/** Whether one of a series' occurrences could end on the day after it starts. */
+export const mayRunOvernight = (data: Data, { id, startTime, endTime }: Plan): boolean =>
+  (startTime !== null && endTime !== null && endTime < startTime) || data.overrides.by('plan', id).length > 0;
+
 function* pastDates(data: Data, plan: Plan, clock: WallClock): Generator<Day, void> {
   const rule = ruleOf(data, plan);
   if (!rule || !plan.date) return;
   const yesterday = addDays(clock.today, -1);
-  const lastNight = occurrenceOf(data, plan, yesterday);
+  const lastNight = mayRunOvernight(data, plan) ? occurrenceOf(data, plan, yesterday) : null;
   const running = lastNight?.date === yesterday && !isPast(lastNight, clock);
   yield* datesBack(rule, plan.date, running ? addDays(yesterday, -1) : yesterday);
 }

@@ -4,8 +4,9 @@ import {
   type Day,
   dayOfMonth,
   daysBetween,
+  fromDayNumber,
   monthsBetween,
-  startOfWeek,
+  toDayNumber,
   weekdayOf,
 } from '@/domain/dates';
 import type { Repeat } from '@/domain/entities/plans';
@@ -19,16 +20,9 @@ const goesByMonth = (rule: Repeat): boolean => rule.freq === 'monthly' || rule.f
 const periodLength = (rule: Repeat): number =>
   rule.interval * { daily: 1, weekly: 7, monthly: 1, yearly: 12 }[rule.freq];
 
-const knownPeriods = new WeakMap<Repeat, { start: Day; periods: Periods }>();
+const WEEK = [0, 1, 2, 3, 4, 5, 6];
 
 function periodsOf(rule: Repeat, start: Day): Periods {
-  let known = knownPeriods.get(rule);
-  if (known?.start !== start)
-    knownPeriods.set(rule, (known = { start, periods: createPeriods(rule, start) }));
-  return known.periods;
-}
-
-function createPeriods(rule: Repeat, start: Day): Periods {
   const length = periodLength(rule);
   if (goesByMonth(rule)) {
     return {
@@ -37,12 +31,15 @@ function createPeriods(rule: Repeat, start: Day): Periods {
     };
   }
   const weekly = rule.freq === 'weekly';
-  const first = weekly ? startOfWeek(start, rule.weekStart) : start;
-  const weekdays = rule.byWeekday.length > 0 ? [...new Set(rule.byWeekday)] : [weekdayOf(start)];
-  const offsets = weekly ? weekdays.map((day) => (day - rule.weekStart + 7) % 7).sort((a, b) => a - b) : [0];
+  const intoWeek = weekly ? (weekdayOf(start) - rule.weekStart + 7) % 7 : 0;
+  const first = toDayNumber(start) - intoWeek;
+  const offsets =
+    weekly && rule.byWeekday.length > 0
+      ? WEEK.filter((offset) => rule.byWeekday.includes((rule.weekStart + offset) % 7))
+      : [intoWeek];
   return {
-    numberOf: (day) => Math.floor(daysBetween(first, day) / length),
-    datesIn: (period) => offsets.map((offset) => addDays(first, period * length + offset)),
+    numberOf: (day) => Math.floor((toDayNumber(day) - first) / length),
+    datesIn: (period) => offsets.map((offset) => fromDayNumber(first + period * length + offset)),
   };
 }
 

@@ -19,9 +19,14 @@ function folded(record: Written): string {
   return text;
 }
 
-/** Folds plans' text ahead of the first search. */
-export function prepareSearch(plans: readonly Plan[]): void {
-  plans.forEach(folded);
+function textOf(data: Data, plan: Plan): string {
+  const steps = data.steps.by('plan', plan.id);
+  return steps.length > 0 ? [plan, ...steps].map(folded).join('\n') : folded(plan);
+}
+
+/** Folds plans' text, with their steps', ahead of the first search. */
+export function prepareSearch(data: Data, plans: readonly Plan[]): void {
+  for (const plan of plans) textOf(data, plan);
 }
 
 /** A series is shown by today's occurrence, or its next, or once it has ended by its last. */
@@ -52,8 +57,7 @@ export function searchPlans(data: Data, query: string, clock: WallClock): Occurr
   };
   for (const plan of data.plans.all()) {
     if (plan.deleted) continue;
-    const steps = data.steps.by('plan', plan.id);
-    const text = steps.length > 0 ? [plan, ...steps].map(folded).join('\n') : folded(plan);
+    const text = textOf(data, plan);
     if (matches(text)) add(shownOccurrence(data, plan, outlook));
     else if (plan.repeatRuleId) {
       for (const { details, steps: own = [], occurrenceDate } of data.overrides.by('plan', plan.id)) {

@@ -1,7 +1,7 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import { useAnimatedStyle } from 'react-native-reanimated';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { RescheduleSheet } from '@/components/RescheduleSheet';
 
@@ -10,17 +10,25 @@ import { closeSheet, useOpenSheet } from './openSheet';
 
 const QUIET_MS = 1500;
 
-/** A module is evaluated when first named. Doing so ahead spares the first sheet or swipeable row about 50 ms. */
-function warmGestures(): (() => void) | undefined {
-  if (Platform.OS !== 'web') return undefined;
-  const timeout = setTimeout(() => [GestureDetector, useAnimatedStyle], QUIET_MS);
-  return () => clearTimeout(timeout);
+/** Draws a gesture out of sight, so that the first sheet or swipeable row does not wait for its libraries' code. */
+function GestureWarmUp(): ReactElement | null {
+  const [quiet, setQuiet] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setQuiet(true), QUIET_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return quiet ? (
+    <GestureHandlerRootView style={{ display: 'none' }}>
+      <GestureDetector gesture={Gesture.Pan()}>
+        <Animated.View />
+      </GestureDetector>
+    </GestureHandlerRootView>
+  ) : null;
 }
 
 export function PlanSheets(): ReactElement | null {
   const open = useOpenSheet((state) => state.open);
-  useEffect(() => warmGestures(), []);
-  if (!open) return null;
+  if (!open) return Platform.OS === 'web' ? <GestureWarmUp /> : null;
   return open.kind === 'missed' ? (
     <MissedSheet plan={open.occurrence.plan} onClose={closeSheet} />
   ) : (

@@ -26,7 +26,7 @@ async function prepare(): Promise<void> {
   const plans = getData().plans.all();
   for (let from = 0; from < plans.length; from += PLANS_AT_ONCE) {
     await breathe();
-    prepareSearch(plans.slice(from, from + PLANS_AT_ONCE));
+    prepareSearch(getData(), plans.slice(from, from + PLANS_AT_ONCE));
   }
 }
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { RRule } from 'rrule';
 
-import { addDays, addMonths, dayOfMonth, eachDay } from '@/domain/dates';
+import { addDays, addMonths, dayOfMonth, eachDay, fromDayNumber } from '@/domain/dates';
 import { aCheckIn, aSeries, dataWith } from '@/testing/records';
 
 import { isOverdue, occurrencesBetween } from '../occurrences';
@@ -10,7 +10,12 @@ import { every, on, planner } from './planner';
 
 jest.mock('@/domain/dates', () => {
   const dates = jest.requireActual('@/domain/dates');
-  return { ...dates, addDays: jest.fn(dates.addDays), addMonths: jest.fn(dates.addMonths) };
+  return {
+    ...dates,
+    addDays: jest.fn(dates.addDays),
+    fromDayNumber: jest.fn(dates.fromDayNumber),
+    addMonths: jest.fn(dates.addMonths),
+  };
 });
 
 const alternateWeeks = (weekStart) => every('weekly', { interval: 2, byWeekday: [0, 2, 4], weekStart });
@@ -116,7 +121,7 @@ test.each(['daily', 'weekly', 'monthly', 'yearly'])(
       const series = aSeries({ date: start }, { freq, byWeekday: [1, 3] });
       const checkIns = eachDay(start, '2026-11-30').map((day) => aCheckIn(series.plans[0].id, day));
       const data = dataWith(series, { checkIns });
-      const steps = [addDays, addMonths].map((step) => jest.mocked(step).mockClear());
+      const steps = [addDays, addMonths, fromDayNumber].map((step) => jest.mocked(step).mockClear());
       const reads = Object.values(data).flatMap((table) =>
         ['get', 'by', 'all'].map((read) => jest.spyOn(table, read)),
       );
