@@ -8,6 +8,7 @@ const ROWS: Record<string, string> = {
     Cine pasado mañana => Cine | 01-15
     Clase mañana de 14:00 a 16:00 => Clase | 01-14 14:00-16:00
     Llamar hoy a las 8 de la tarde => Llamar | 01-13 20:00
+    Cena 7:30 pm => Cena | 01-13 19:30
     Correr por la mañana
     Gimnasio cada lunes a las 7
     Comprar 2 de leche
@@ -26,6 +27,7 @@ const ROWS: Record<string, string> = {
     Prüfung am Montag um 9:30 => Prüfung | 01-18 09:30
     Abgabe am 20. Januar => Abgabe | 01-20
     Lerngruppe übermorgen 14-16 Uhr => Lerngruppe | 01-15 14:00-16:00
+    Prüfung 9:30 am Montag => Prüfung | 01-18 09:30
     Guten Morgen sagen
     Preis um 5 Prozent senken
     Mach es so`,
@@ -93,3 +95,17 @@ const ROWS: Record<string, string> = {
 };
 
 for (const [language, rows] of Object.entries(ROWS)) table(language, rows, { language, dayFirst: true });
+
+const PARTS_OF_SOMETHING_LONGER = `
+  Chem 9-9:50am
+  Chem 9:50 a.m.
+  Chem 9~10:30
+  Chem 9 - 10:30
+  Chem 9:30-11
+  Chem B2:30
+  Chem 1:30:00
+  Chem 3-5時
+  Chem 3-5点`;
+
+for (const language of Object.keys(ROWS))
+  table(`${language}, no part read alone`, PARTS_OF_SOMETHING_LONGER, { language, dayFirst: true });

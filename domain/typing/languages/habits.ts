@@ -72,7 +72,7 @@ export const HABITS: Readonly<Record<string, Habits | undefined>> = {
     dayAfterTomorrow: 'pasado mañana',
     lead: '(?:para |antes d)?el |para |este ',
     trail: ' por la (?:mañana|tarde|noche)',
-    clock: `(?:de ${HM} a \\d{1,2}:\\d\\d|a las? ${HM}(?: ?[ap]m| ?h)?|\\d{1,2}:\\d\\d)(?: de la (?:mañana|tarde|noche))?`,
+    clock: `(?:de ${HM} a \\d{1,2}:\\d\\d|a las? ${HM}(?: ?[ap]m| ?h)?|\\d{1,2}:\\d\\d(?: ?[ap]m)?)(?: de la (?:mañana|tarde|noche))?`,
     am: /la mañana|\d ?am|despert|levant|desayun/i,
     pm: /tarde|noche|\d ?pm|cena/i,
   },

@@ -13,6 +13,11 @@ const WORD_NEXT = new RegExp(`^ [${LETTERS}]`, 'i');
 const ENDS_IN_FIGURE = /^\D*\d{1,2}$/;
 const LINK_NEXT = /^ (?:con|com|en|no|na|mit|im|in|al|с|на|у|di)(?= )/i;
 
+// Signs that the figures are part of something longer: a range, a code, or a time with English am or pm.
+// German "am" is a word of its own, as in "9:30 am Montag".
+const JOINED_BEFORE = /(?:\d ?[-–~〜] ?|[a-z])$/i;
+const JOINED_AFTER = /^(?: ?[-–~〜:] ?\d| ?(?:p\.? ?m|a\. ?m)\b|am\b| am\b(?! [a-z\d]))/i;
+
 const NIGHT = /noche|noite|malam|晚上|今晚|夜/i;
 
 const compiled = new Map<string, RegExp>();
@@ -51,6 +56,7 @@ function readClock({ words, before, after }: Hit, habits: Habits): TimeValue | n
   if (ENDS_IN_FIGURE.test(words) && WORD_NEXT.test(after) && !LINK_NEXT.test(after)) {
     if (after.search(dayPattern(habits.day, habits)) !== 1) return null;
   }
+  if ((/^\d/.test(words) && JOINED_BEFORE.test(before)) || JOINED_AFTER.test(after)) return null;
   // A bare "3:16" is as likely a verse or a score.
   if (/^\d+:\d[1-46-9]$/.test(words) || (habits.spaced && /\d $/.test(before))) return null;
 
