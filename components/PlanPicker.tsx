@@ -72,7 +72,7 @@ export function PlanPicker({ selected, onPick, onClose }: Props): ReactElement {
                 ? 'check-circle'
                 : occurrence.occurrenceDate
                   ? 'repeat'
-                  : 'circle'
+                  : 'calendar'
             }
             title={occurrence.title}
             line={whenOf(occurrence)}

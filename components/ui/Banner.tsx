@@ -29,8 +29,10 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.input,
     borderWidth: 1,
   },
-  message: { flex: 1, paddingVertical: SPACE.sm },
-  action: { maxWidth: '40%' },
+  // An action that would leave the message no room for a word goes under it.
+  words: { rowGap: 0 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', paddingVertical: SPACE.sm },
+  action: { maxWidth: '100%' },
 });
 
 export function Banner({
@@ -50,10 +52,12 @@ export function Banner({
       style={[styles.banner, { backgroundColor: wash(colour), borderColor: wash(colour, 0.35) }]}
     >
       <Icon name={icon} ink={tone} />
-      <Text preset="small" style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button kind="plain" small style={styles.action} {...action} />}
+      <Row grow wrap style={styles.words}>
+        <Text preset="small" style={styles.message}>
+          {message}
+        </Text>
+        {action && <Button kind="plain" small style={styles.action} {...action} />}
+      </Row>
       {onClose && (
         <IconButton bare icon="x" label={t('common.close')} testID="banner-close" onPress={onClose} />
       )}

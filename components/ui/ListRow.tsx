@@ -51,30 +51,28 @@ const useStyles = themedStyles((theme) => ({
 export function ListRow({ title, line, value, icon, end, onPress, ...props }: Props): ReactElement {
   const styles = useStyles();
   const heading = (
-    <Text preset="strong" style={styles.shrink}>
-      {title}
-    </Text>
+    <View style={value ? styles.shrink : styles.texts}>
+      <Text preset="strong">{title}</Text>
+      {line ? (
+        <Text preset="small" ink="muted">
+          {line}
+        </Text>
+      ) : null}
+    </View>
   );
   const content = (
     <>
       {icon && <Icon name={icon} ink="accent" />}
-      <View style={styles.texts}>
-        {value ? (
-          <View style={styles.pair}>
-            {heading}
-            <Text preset="small" ink="muted" style={styles.shrink}>
-              {value}
-            </Text>
-          </View>
-        ) : (
-          heading
-        )}
-        {line ? (
-          <Text preset="small" ink="muted">
-            {line}
+      {value ? (
+        <View style={[styles.texts, styles.pair]}>
+          {heading}
+          <Text preset="small" ink="muted" style={styles.shrink}>
+            {value}
           </Text>
-        ) : null}
-      </View>
+        </View>
+      ) : (
+        heading
+      )}
       {end === undefined && onPress ? <Icon name="chevron-right" ink="muted" /> : end}
     </>
   );
