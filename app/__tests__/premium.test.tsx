@@ -87,6 +87,17 @@ test('a choice falls back as the trial ends with the app open, and returns on su
   expect(screen.getByTestId('widget-style-indigo')).toBeChecked();
 });
 
+test('a trial that ended while the app was closed is announced once', async () => {
+  await open('/plans', HOUR);
+  for (const notices of [1, 0]) {
+    await wait(1000);
+    killApp();
+    jest.setSystemTime(Date.now() + 72 * HOUR);
+    await launchApp();
+    expect(screen.queryAllByText(/Premium access has ended/)).toHaveLength(notices);
+  }
+});
+
 test('the Paywall reports each outcome, and a purchase outlives the app until it runs out', async () => {
   await open('/paywall');
   expect(screen.getByText(/No money is charged/)).toBeTruthy();

@@ -9,6 +9,8 @@ import { lockSchema } from './lock';
 export const deviceSchema = z.object({
   lock: lockSchema.prefault({}),
   entitlement: entitlementSchema.prefault({}),
+  /** Whether the app last ran with premium access. */
+  access: z.object({ premium: z.boolean().default(false) }).prefault({}),
   backups: backupStateSchema.prefault({}),
   cloud: cloudStateSchema.prefault({}),
 });

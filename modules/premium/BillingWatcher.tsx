@@ -4,12 +4,20 @@ import { t } from '@/services/i18n';
 import { showToast } from '@/services/toast';
 import { useAccess } from '@/stores/access';
 import { watchBilling } from '@/stores/billing';
+import { getDevice, updateDevice } from '@/stores/data';
 
 /** Sounds and styles fall back by themselves, which would otherwise look like a fault. */
-const watchLapse = (): (() => void) =>
-  useAccess.subscribe(({ premium }, before) => {
-    if (before.premium && !premium) showToast({ message: t('premium.lapsed') });
-  });
+function watchLapse(): () => void {
+  const note = (silent: boolean): void => {
+    const { premium } = useAccess.getState();
+    if (premium === getDevice().access.premium) return;
+    updateDevice('access', { premium });
+    if (!premium && !silent) showToast({ message: t('premium.lapsed') });
+  };
+  // A subscription that looks over at launch may have been renewed, which the store has yet to say.
+  note(getDevice().entitlement.active);
+  return useAccess.subscribe(() => note(false));
+}
 
 export function BillingWatcher(): null {
   useEffect(() => watchBilling(), []);
