@@ -8,4 +8,3 @@ export const backupStateSchema = z.object({
   /** How many damaged device values the user has chosen to go on without. */
   setAsideGivenUp: count.default(0),
 });
-export type BackupState = z.infer<typeof backupStateSchema>;

@@ -21,7 +21,7 @@ export function isPast(occurrence: Occurrence, clock: WallClock): boolean {
   return isOverdue(isOpen(occurrence) ? occurrence : { ...occurrence, result: null, skipped: false }, clock);
 }
 
-export const latestFirst = (a: Occurrence, b: Occurrence): number => compareOccurrences(b, a);
+const latestFirst = (a: Occurrence, b: Occurrence): number => compareOccurrences(b, a);
 
 export const movedOccurrences = (data: Data, plan: Plan): Occurrence[] =>
   data.overrides

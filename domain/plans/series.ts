@@ -14,7 +14,7 @@ export type Series = PlanRecords & { rule: RepeatRule; plan: { date: Day } };
 export const isSeries = (records: PlanRecords): records is Series =>
   records.rule !== null && records.plan.date !== null;
 
-export const scheduleOf = ({ rule, plan }: Series): Schedule => ({ rule, start: plan.date });
+const scheduleOf = ({ rule, plan }: Series): Schedule => ({ rule, start: plan.date });
 
 export const withSchedule = (series: Series, { rule, start }: Schedule): Series => ({
   ...series,

@@ -3,7 +3,7 @@ import type { Phrase, Span } from './types';
 /** Stands in for each character of a recognised phrase. */
 export const TAKEN = '\uE000';
 /** Stands in for each character that must stay text. */
-export const HIDDEN = '\uE001';
+const HIDDEN = '\uE001';
 /** Letters and digits of the spaced scripts, for use inside a character class. */
 export const LETTERS = 'a-z0-9À-ÖØ-öø-ɏЀ-ӿḀ-ỿ';
 
