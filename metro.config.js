@@ -12,14 +12,17 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// Public settings, and the DOM editor's absolute path, are written into transformed files. Metro's cache is shared
-// by every checkout on a machine, so one made with other values must not be used.
-config.cacheVersion = JSON.stringify([
-  __dirname,
-  ...Object.entries(process.env)
-    .filter(([name]) => /^EXPO_PUBLIC_(.*_URL|.*_PRODUCT)$/.test(name))
-    .sort(),
-]);
+// Metro's cache is shared by every checkout on a machine, and the DOM editor's absolute path is written into its file.
+config.cacheVersion = __dirname;
+
+// The cache does not notice a changed setting, so the file that holds them is never kept in it.
+config.cacheStores = config.cacheStores.map((store) => ({
+  get: (key) => store.get(key),
+  clear: () => store.clear(),
+  async set(key, file) {
+    if (!file.output.some(({ data }) => data.code.includes('buildSettings'))) await store.set(key, file);
+  },
+}));
 
 config.resolver.resolveRequest = (context, name, platform) =>
   !context.dev && isLeftOut(context.originModulePath, name, platform)

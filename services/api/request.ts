@@ -1,8 +1,10 @@
 import type { AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 
+import { buildSettings } from '@/constants/buildSettings';
+
 /** The backend's address, with no slash at its end. Without one the app makes no request. */
-export const apiUrl = (): string | null => process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '') || null;
+export const apiUrl = (): string | null => buildSettings().apiUrl?.replace(/\/+$/, '') || null;
 
 export type ApiFailure =
   | { kind: 'noServer' }

@@ -1,6 +1,7 @@
 import { requireOptionalNativeModule } from 'expo';
 import { Platform } from 'react-native';
 
+import { buildSettings } from '@/constants/buildSettings';
 import { NO_ENTITLEMENT } from '@/domain/billing';
 
 import { createStoreBilling, type NativeStore } from './store';
@@ -18,8 +19,7 @@ const NO_BILLING: BillingService = {
 /** A release build on a phone never gets the local version, which gives Premium away. */
 export function chooseBilling(local: BillingService): BillingService {
   if (Platform.OS === 'web') return local;
-  const monthly = process.env.EXPO_PUBLIC_MONTHLY_PRODUCT;
-  const yearly = process.env.EXPO_PUBLIC_YEARLY_PRODUCT;
+  const { monthly, yearly } = buildSettings();
   if (monthly && yearly) {
     const store = requireOptionalNativeModule<NativeStore>('StoreBilling');
     if (store) return createStoreBilling(store, { monthly, yearly });
