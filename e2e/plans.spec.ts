@@ -50,3 +50,12 @@ test('at 320 wide the quadrants can be touched, read aloud and worked by keyboar
   await check.press('Enter');
   await expect(check).not.toBeChecked();
 });
+
+test('on a short phone "+" sits above the quadrants, clear of their buttons', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page);
+  await typePlan(page, 'Tidy the desk today p4');
+  const add = await shown(page, 'plan-add').boundingBox();
+  const grid = await shown(page, 'quadrant-2').boundingBox();
+  expect(add.y + add.height).toBeLessThan(grid.y);
+});

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { AddButton } from '@/components/ui/AddButton';
 import { Screen } from '@/components/ui/Screen';
-import { navigate } from '@/hooks/navigation';
+import { AddPlan } from '@/modules/plans/AddPlan';
 import { NoPlans } from '@/modules/plans/NoPlans';
 import { PlansHeader } from '@/modules/plans/PlansHeader';
 import { Quadrants } from '@/modules/plans/Quadrants';
 import { useHasPlans } from '@/modules/plans/useAgenda';
+import { useShortWindow } from '@/modules/plans/useShortWindow';
 import { useSetting } from '@/stores/settings';
 
 import { later } from '../later';
@@ -17,20 +16,15 @@ const PermissionBanner = later('PermissionBanner', { patient: true });
 const PlanSheets = later('PlanSheets', { patient: true });
 
 export function PlansScreen(): ReactElement {
-  const { t } = useTranslation();
+  const short = useShortWindow();
   const hasPlans = useHasPlans();
   const view = useSetting('planView');
   return (
     <Screen>
-      <PlansHeader />
+      <PlansHeader>{short && <AddPlan inHeader />}</PlansHeader>
       <PermissionBanner />
       {!hasPlans ? <NoPlans /> : view === 'quadrants' ? <Quadrants /> : <Timeline />}
-      <AddButton
-        label={t('plans.add')}
-        testID="plan-add"
-        anchor="create"
-        onPress={() => navigate('PlanEditor')}
-      />
+      {!short && <AddPlan />}
       <PlanSheets />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,7 @@ const VIEWS = ['quadrants', 'timeline'] as const;
 
 const styles = StyleSheet.create({ switcher: { paddingHorizontal: LAYOUT.gutter, paddingBottom: SPACE.sm } });
 
-export function PlansHeader(): ReactElement {
+export function PlansHeader({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -35,6 +35,7 @@ export function PlansHeader(): ReactElement {
           testID="plans-search"
           onPress={() => navigate('PlanSearch')}
         />
+        {children}
       </Header>
       <View style={styles.switcher}>
         <Switcher

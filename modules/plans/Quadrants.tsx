@@ -7,9 +7,9 @@ import { useClearance } from '@/hooks/useClearance';
 
 import { QuadrantCell } from './QuadrantCell';
 import { sinkCheckedIn } from './useAgenda';
+import { useShortWindow } from './useShortWindow';
 
 const NARROW_BELOW = 380;
-const SHORT_BELOW = 660;
 const SHORTEST_ROW = 90;
 /** The header, the switcher and the two cells' own heads. */
 const ABOVE_ROWS = 220;
@@ -25,8 +25,8 @@ export function Quadrants(): ReactElement {
   const { width, height, fontScale } = useWindowDimensions();
   useEffect(() => navigation.addListener('blur', sinkCheckedIn), [navigation]);
   const { band, content } = useClearance();
-  // A short window cannot spare the band of "+": the grid runs under it, and the lists' ends clear it instead.
-  const marginBottom = height < SHORT_BELOW ? band : content;
+  const marginBottom = useShortWindow() ? band : content;
+  // Where the grid takes the band, the lists' ends clear the session bar and toasts instead.
   const endRoom = content - marginBottom;
   const cell = {
     narrow: width / fontScale < NARROW_BELOW,
