@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
@@ -7,6 +7,7 @@ import { SPACE } from '@/constants/spacing';
 import { addDays, type Day } from '@/domain/dates';
 import { useToday } from '@/stores/clock';
 
+import { AfterFirstFrame } from './AfterFirstFrame';
 import type { MonthPickerProps } from './MonthPicker';
 import { ClockInput } from './ui/ClockInput';
 import { Pill } from './ui/Pill';
@@ -42,7 +43,6 @@ function LazyMonth(props: MonthPickerProps): ReactElement {
   const today = useToday();
   const { MonthPicker } = useLoaded();
   const [failed, setFailed] = useState(false);
-  const ready = useDeferredValue(true, false);
   useEffect(() => loadMonth(() => setFailed(true)), []);
   if (failed) {
     return (
@@ -54,7 +54,11 @@ function LazyMonth(props: MonthPickerProps): ReactElement {
       />
     );
   }
-  return <View style={styles.month}>{ready && MonthPicker && <MonthPicker {...props} />}</View>;
+  return (
+    <View style={styles.month}>
+      <AfterFirstFrame>{MonthPicker && <MonthPicker {...props} />}</AfterFirstFrame>
+    </View>
+  );
 }
 
 function loadMonth(onFailure: () => void): void {

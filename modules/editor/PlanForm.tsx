@@ -1,7 +1,8 @@
-import { type ReactElement, useDeferredValue, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { Button } from '@/components/ui/Button';
 import { FormHeader } from '@/components/ui/Header';
 import { useBodyProps } from '@/components/ui/Screen';
@@ -30,8 +31,6 @@ export function PlanForm({ opened }: { opened: Opened }): ReactElement {
     if (title) scroller.current?.scrollTo({ y: 0 });
     else showToast({ message: t('editor.problems.some'), failed: true });
   });
-  // The title answers the tap, and the rest of the form follows it.
-  const whole = useDeferredValue(true, false);
   const field = { draft: state.draft, onChange: state.change };
   return (
     <>
@@ -44,35 +43,31 @@ export function PlanForm({ opened }: { opened: Opened }): ReactElement {
       <ScrollView ref={scroller} {...body} scrollEventThrottle={1} onScroll={page.onScroll}>
         <TitleField state={state} isNew={!opened.ref} problem={problems.title} onEnter={form.save} />
         <PriorityField {...field} />
-        {whole && (
-          <>
-            <ScheduleCard {...field} opened={opened} problems={problems} />
-            <StepsCard {...field} page={page} tooLong={problems.steps} />
-            <GrowingField
-              label={t('editor.notes')}
-              placeholder={t('editor.notes')}
-              testID="plan-notes"
-              value={state.draft.notes}
-              error={problems.notes && t('errors.tooLong', { limit: LIMITS.notes })}
-              style={{ minHeight: 72 }}
-              onChangeText={(notes) => state.change({ notes })}
-            />
-            <Button
-              icon="play"
-              kind={opened.ref ? 'primary' : 'secondary'}
-              label={t('focus.start')}
-              testID="editor-focus"
-              onPress={form.saveAndFocus}
-            />
-            {opened.ref && <ProgressCard planId={opened.ref.planId} repeats={opened.series !== null} />}
-            <Stack>
-              <TemplateButtons draft={state.draft} check={form.check} onFill={state.replace} />
-              {opened.ref && (
-                <RemovalButtons planRef={opened.ref} unsaved={form.unsaved} onGone={form.close} />
-              )}
-            </Stack>
-          </>
-        )}
+        <AfterFirstFrame>
+          <ScheduleCard {...field} opened={opened} problems={problems} />
+          <StepsCard {...field} page={page} tooLong={problems.steps} />
+          <GrowingField
+            label={t('editor.notes')}
+            placeholder={t('editor.notes')}
+            testID="plan-notes"
+            value={state.draft.notes}
+            error={problems.notes && t('errors.tooLong', { limit: LIMITS.notes })}
+            style={{ minHeight: 72 }}
+            onChangeText={(notes) => state.change({ notes })}
+          />
+          <Button
+            icon="play"
+            kind={opened.ref ? 'primary' : 'secondary'}
+            label={t('focus.start')}
+            testID="editor-focus"
+            onPress={form.saveAndFocus}
+          />
+          {opened.ref && <ProgressCard planId={opened.ref.planId} repeats={opened.series !== null} />}
+          <Stack>
+            <TemplateButtons draft={state.draft} check={form.check} onFill={state.replace} />
+            {opened.ref && <RemovalButtons planRef={opened.ref} unsaved={form.unsaved} onGone={form.close} />}
+          </Stack>
+        </AfterFirstFrame>
       </ScrollView>
     </>
   );
