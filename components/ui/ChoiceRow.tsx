@@ -7,10 +7,10 @@ import { ListRow } from './ListRow';
 
 type Props = ComponentProps<typeof ListRow> & { selected: boolean; locked?: boolean };
 
-/** Marks a choice that needs premium access. */
-export function PremiumChip(): ReactElement {
+/** Marks a choice that needs premium access. It is `unlocked` for a user who has that now. */
+export function PremiumChip({ unlocked }: { unlocked?: boolean }): ReactElement {
   const { t } = useTranslation();
-  return <Chip tone="amber" icon="lock" label={t('common.premium')} />;
+  return <Chip tone="amber" icon={unlocked ? 'star' : 'lock'} label={t('common.premium')} />;
 }
 
 /** One choice in a list of them. */

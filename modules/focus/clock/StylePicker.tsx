@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
 import { PremiumChip } from '@/components/ui/ChoiceRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
@@ -57,10 +56,7 @@ export function StylePicker({ chosen, onClose }: { chosen: ClockStyle; onClose: 
                 <FlipCard key={text} text={text} width={50} look={CLOCK_LOOKS[style]} />
               ))}
             </View>
-            {!premium && isPremiumStyle(style) && <PremiumChip />}
-            {onTrial && isPremiumStyle(style) && (
-              <Chip tone="amber" icon="star" label={t('common.premium')} />
-            )}
+            {(!premium || onTrial) && isPremiumStyle(style) && <PremiumChip unlocked={premium} />}
           </PictureChoice>
         ))}
       </Row>

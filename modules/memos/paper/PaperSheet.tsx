@@ -2,7 +2,7 @@ import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { PremiumChip } from '@/components/ui/ChoiceRow';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Slider } from '@/components/ui/Slider';
@@ -78,9 +78,7 @@ export function PaperSheet({ paperId, softness, onChange, onClose }: Props): Rea
         <Stack key={kind} role="radiogroup" aria-label={t(`memoPapers.${kind}`)}>
           <Row>
             <Text preset="label">{t(`memoPapers.${kind}`)}</Text>
-            {kind === 'decorative' && (
-              <Chip tone="amber" icon={premium ? 'star' : 'lock'} label={t('common.premium')} />
-            )}
+            {kind === 'decorative' && <PremiumChip unlocked={premium} />}
           </Row>
           <Row wrap style={styles.papers}>
             {PAPERS.filter((paper) => paper.premium === (kind === 'decorative')).map((paper) => (
