@@ -3,7 +3,7 @@ import { CommonActions } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LayoutAnimation, Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { LayoutAnimation, Platform, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +12,7 @@ import { LAYOUT, RADIUS, SPACE } from '@/constants/spacing';
 import { wash } from '@/constants/theme';
 import type { TabParams } from '@/hooks/navigation';
 import { useClearance } from '@/hooks/useClearance';
+import { useNarrowWindow } from '@/hooks/useNarrowWindow';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 
@@ -81,7 +82,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { tabBar } = useClearance();
   const reduced = useReducedMotion();
   // Beside four other tabs, a narrow window has room for the icon or a long label, not both.
-  const roomy = useWindowDimensions().width >= 360;
+  const roomy = !useNarrowWindow();
   const open = (name: string): void => {
     if (!reduced && Platform.OS !== 'web') {
       LayoutAnimation.configureNext({ duration: WIDEN_MS, update: { type: 'easeInEaseOut' } });

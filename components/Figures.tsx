@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/spacing';
+import { useNarrowWindow } from '@/hooks/useNarrowWindow';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Text } from './ui/Text';
@@ -26,9 +27,9 @@ export function useTileWidth(): ViewStyle {
 
 /** A tile's value. Where it wraps, each number stays with its unit. */
 export function TileValue({ value, testID }: Omit<Figure, 'label'>): ReactElement {
-  const { width } = useWindowDimensions();
+  const narrow = useNarrowWindow();
   return (
-    <Text preset={width < 360 ? 'label' : 'strong'} centred testID={testID}>
+    <Text preset={narrow ? 'label' : 'strong'} centred testID={testID}>
       {value.replace(/(\d) /g, '$1\u00A0')}
     </Text>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LAYOUT, SPACE } from '@/constants/spacing';
 import { useClearance } from '@/hooks/useClearance';
+import { useNarrowWindow } from '@/hooks/useNarrowWindow';
 
 import { QuadrantCell } from './QuadrantCell';
 import { sinkCheckedIn } from './useAgenda';
@@ -24,6 +25,7 @@ export function Quadrants(): ReactElement {
   const navigation = useNavigation();
   const { width, height, fontScale } = useWindowDimensions();
   useEffect(() => navigation.addListener('blur', sinkCheckedIn), [navigation]);
+  const narrowWindow = useNarrowWindow();
   const { band, content } = useClearance();
   const marginBottom = useShortWindow() ? band : content;
   // Where the grid takes the band, the lists' ends clear the session bar and toasts instead.
@@ -33,7 +35,7 @@ export function Quadrants(): ReactElement {
     rows: Math.max(2, Math.ceil((height - marginBottom - ABOVE_ROWS) / 2 / SHORTEST_ROW)),
   };
   return (
-    <View style={[styles.grid, width < 360 && styles.narrow, { marginBottom }]}>
+    <View style={[styles.grid, narrowWindow && styles.narrow, { marginBottom }]}>
       <View style={styles.half}>
         <QuadrantCell priority={1} {...cell} />
         <QuadrantCell priority={2} {...cell} />

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Figures } from '@/components/Figures';
 import { Card } from '@/components/ui/Card';
@@ -11,6 +10,7 @@ import { addDays, dayOfMonth, daysBetween } from '@/domain/dates';
 import { lastHistoryDay } from '@/domain/stats/history';
 import { periodAround, stepPeriod } from '@/domain/stats/periods';
 import { totalsByDay, totalsOf } from '@/domain/stats/totals';
+import { useNarrowWindow } from '@/hooks/useNarrowWindow';
 import { useToday } from '@/stores/clock';
 import { useFormat, useWeekStart } from '@/stores/locale';
 
@@ -24,7 +24,7 @@ export function PeriodCard({ data, period, onShow }: PeriodProps): ReactElement 
   const format = useFormat();
   const today = useToday();
   const weekStart = useWeekStart();
-  const { width } = useWindowDimensions();
+  const narrow = useNarrowWindow();
   const charted = period.unit === 'day' ? periodAround(period.from, 'week', weekStart) : period;
   const points = totalsByDay(data, charted).map(({ day, seconds }) => ({
     label: period.unit === 'month' ? String(dayOfMonth(day)) : format.date(day, 'weekdayNarrow'),
@@ -45,7 +45,7 @@ export function PeriodCard({ data, period, onShow }: PeriodProps): ReactElement 
         />
         <Stack grow aria-live="polite">
           <Text
-            preset={width < 360 ? 'label' : 'strong'}
+            preset={narrow ? 'label' : 'strong'}
             role="heading"
             aria-level={2}
             centred

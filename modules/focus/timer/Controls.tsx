@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { LAYOUT, SPACE } from '@/constants/spacing';
+import { useNarrowWindow } from '@/hooks/useNarrowWindow';
 
 import { endAndShowSummary } from '../summary';
 import { useMainControl } from '../useMainControl';
@@ -20,14 +21,14 @@ const styles = StyleSheet.create({
 export function Controls(): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const narrow = useNarrowWindow();
   const { command, ...main } = useMainControl();
   return (
     <Row gap="md" style={[styles.row, { paddingBottom: bottom + SPACE.lg }]}>
       <Button {...main} testID={`timer-${command}`} style={styles.main} />
       <Button
         kind="secondary"
-        icon={width < 360 ? undefined : 'square'}
+        icon={narrow ? undefined : 'square'}
         label={t('timer.end')}
         feel="success"
         testID="timer-end"
